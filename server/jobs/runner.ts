@@ -1,0 +1,41 @@
+import type { Services } from "@server/services";
+import { setTimeout as delay } from "node:timers/promises";
+
+/** Background work. Every process may run it at once, so it must claim its rows. */
+export interface Job {
+  name: string;
+  /** The longest pause between two runs. */
+  everyMs: number;
+  /** A NOTIFY channel that ends the pause. */
+  wakeOn?: string;
+  /** May answer with the milliseconds until it is next needed, if that is sooner. */
+  run(services: Services): Promise<number | void>;
+}
+
+async function repeat(job: Job, services: Services, stop: AbortSignal): Promise<void> {
+  let wake = new AbortController();
+  if (job.wakeOn) await services.bus.listen(job.wakeOn, () => wake.abort());
+  stop.addEventListener("abort", () => wake.abort());
+
+  while (!stop.aborted) {
+    // Made before the run, so that a wake-up during it is not lost.
+    wake = new AbortController();
+    const soonerMs = await job.run(services).catch((err: unknown) => {
+      services.log.error({ err, job: job.name }, "job failed");
+    });
+    const pauseMs = Math.max(0, Math.min(soonerMs ?? Infinity, job.everyMs));
+    await delay(pauseMs, undefined, { signal: wake.signal }).catch(() => undefined);
+  }
+}
+
+/** Runs each job in its own loop. The result stops them, and waits for the runs under way. */
+export function startJobs(jobs: Job[], services: Services): () => Promise<void> {
+  const loops = jobs.map((job) => {
+    const stop = new AbortController();
+    return { stop, ended: repeat(job, services, stop.signal) };
+  });
+  return async () => {
+    for (const { stop } of loops) stop.abort();
+    await Promise.all(loops.map(({ ended }) => ended));
+  };
+}
