@@ -1,0 +1,94 @@
+import { setPreferences } from "@/device/preferences";
+import SafetyWarnings from "@/account/components/SafetyWarnings";
+import { useLanguage } from "@/hooks/useLanguage";
+import Button from "@/ui/Button";
+import CheckRow from "@/ui/CheckRow";
+import Mark from "@/ui/Mark";
+import Sea from "@/ui/Sea";
+import Text from "@/ui/Text";
+import { COLUMN, GUTTER, themedSheet } from "@/ui/theme";
+import { router, useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+export default function Welcome() {
+  const { t } = useTranslation("account");
+  const styles = useSheet();
+  const insets = useSafeAreaInsets();
+  const language = useLanguage();
+  const focused = useIsFocused();
+  const [understood, setUnderstood] = useState(false);
+
+  const continueTo = (screen: "/register" | "/sign-in") => {
+    setPreferences({ warningsAccepted: true });
+    router.push(screen);
+  };
+
+  return (
+    <Sea style={[styles.sea, { paddingTop: insets.top }]}>
+      {focused && <StatusBar style="light" />}
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <Mark size={48} />
+          <Text role="heading" variant="display" color="onSea" style={styles.name}>
+            Nefes
+          </Text>
+          <Button
+            label={t("welcome.otherLanguage")}
+            icon="language"
+            look="sea"
+            size="small"
+            onPress={() => setPreferences({ language: language === "tr" ? "en" : "tr" })}
+          />
+        </View>
+        <Text variant="title" color="onSea" style={styles.tagline}>
+          {t("welcome.tagline")}
+        </Text>
+        <Text role="heading" aria-level={2} variant="label" color="onSeaMuted">
+          {t("welcome.beforeYouStart")}
+        </Text>
+        <SafetyWarnings />
+      </ScrollView>
+      <View style={[styles.choices, { paddingBottom: insets.bottom + GUTTER }]}>
+        <CheckRow label={t("welcome.understood")} value={understood} onChange={setUnderstood} />
+        <View style={styles.buttons}>
+          <Button
+            label={t("signIn.title")}
+            look="tinted"
+            disabled={!understood}
+            onPress={() => continueTo("/sign-in")}
+            style={styles.half}
+          />
+          <Button
+            label={t("register.title")}
+            disabled={!understood}
+            onPress={() => continueTo("/register")}
+            style={styles.half}
+          />
+        </View>
+      </View>
+    </Sea>
+  );
+}
+
+const useSheet = themedSheet((colors) => ({
+  sea: { flex: 1 },
+  content: { ...COLUMN, flexGrow: 1, gap: 12, padding: 20 },
+  brand: { flexDirection: "row", alignItems: "center", gap: 4 },
+  name: { flex: 1, fontSize: 38, lineHeight: 46 },
+  tagline: { flexGrow: 1, marginVertical: 8 },
+  choices: {
+    ...COLUMN,
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingTop: 12,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.canvas,
+  },
+  buttons: { flexDirection: "row", gap: 10 },
+  half: { flex: 1 },
+}));

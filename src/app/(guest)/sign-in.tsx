@@ -1,0 +1,12 @@
+import SignInForm from "@/account/components/SignInForm";
+import Page from "@/ui/Page";
+import { useTranslation } from "react-i18next";
+
+export default function SignInRoute() {
+  const { t } = useTranslation("account");
+  return (
+    <Page title={t("signIn.title")}>
+      <SignInForm />
+    </Page>
+  );
+}

@@ -1,0 +1,11 @@
+import Page from "@/ui/Page";
+import { useTranslation } from "react-i18next";
+
+export default function DiveLogRoute() {
+  const { t } = useTranslation("shell");
+  return (
+    <Page tab title={t("tabs.dives")}>
+      {null}
+    </Page>
+  );
+}

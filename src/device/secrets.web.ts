@@ -1,0 +1,4 @@
+// A browser has no keychain. The content security policy keeps other scripts away from this storage.
+export const readSecret = async (key: string) => localStorage.getItem(key);
+export const writeSecret = async (key: string, value: string) => localStorage.setItem(key, value);
+export const removeSecret = async (key: string) => localStorage.removeItem(key);

@@ -1,0 +1,16 @@
+import { MeContext } from "@/hooks/useMe";
+import BackgroundWork from "@/shell/components/BackgroundWork";
+import { useCurrentMe } from "@/shell/hooks/useCurrentMe";
+import type { Me } from "@domain/account/member";
+import { Stack } from "expo-router";
+
+/** Everything behind the sign-in. */
+export default function MemberFrame({ remembered }: { remembered: Me }) {
+  const me = useCurrentMe(remembered);
+  return (
+    <MeContext value={me}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <BackgroundWork />
+    </MeContext>
+  );
+}

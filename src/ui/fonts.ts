@@ -1,0 +1,16 @@
+/** Each weight is a family of its own, since Android cannot pick a weight among fonts loaded at run time. */
+export const FONTS = {
+  regular: "Barlow-Medium",
+  italic: "Barlow-MediumItalic",
+  semibold: "Barlow-SemiBold",
+  bold: "Barlow-Bold",
+  boldItalic: "Barlow-BoldItalic",
+};
+
+export const FONT_FILES = {
+  [FONTS.regular]: require("@/assets/fonts/Barlow-Medium.ttf"),
+  [FONTS.italic]: require("@/assets/fonts/Barlow-MediumItalic.ttf"),
+  [FONTS.semibold]: require("@/assets/fonts/Barlow-SemiBold.ttf"),
+  [FONTS.bold]: require("@/assets/fonts/Barlow-Bold.ttf"),
+  [FONTS.boldItalic]: require("@/assets/fonts/Barlow-BoldItalic.ttf"),
+};
