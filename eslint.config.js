@@ -4,12 +4,35 @@ import { defineConfig, globalIgnores } from "eslint/config";
 // Imports point one way: a folder may import only from its own layer and from those listed before it.
 const SERVER_LAYERS = [
   ["crypto", "db", "http", "jobs", "mail", "outbox", "push", "realtime"],
-  ...["site", "media", "points", "account", "friends", "messages", "safety", "dives", "logbook", "forum"],
+  ...[
+    "site",
+    "media",
+    "points",
+    "invitations",
+    "account",
+    "friends",
+    "messages",
+    "safety",
+    "dives",
+    "logbook",
+    "forum",
+  ],
   ...["profile", "support", "moderation", "privacy", "admin"],
 ];
 const APP_LAYERS = [
   ...["device", "api", "hooks", "ui", "map", "media"],
-  ...["account", "points", "moderation", "support", "friends", "messages", "dives", "logbook", "safety"],
+  ...[
+    "account",
+    "points",
+    "invitations",
+    "moderation",
+    "support",
+    "friends",
+    "messages",
+    "dives",
+    "logbook",
+    "safety",
+  ],
   ...["forum", "privacy", "admin", "profile", "settings", "shell", "app"],
 ];
 

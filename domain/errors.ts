@@ -1,4 +1,16 @@
 import { accountErrors } from "@domain/account/errors";
+import { adminErrors } from "@domain/admin/errors";
+import { divesErrors } from "@domain/dives/errors";
+import { forumErrors } from "@domain/forum/errors";
+import { friendsErrors } from "@domain/friends/errors";
+import { invitationsErrors } from "@domain/invitations/errors";
+import { logbookErrors } from "@domain/logbook/errors";
+import { mediaErrors } from "@domain/media/errors";
+import { messagesErrors } from "@domain/messages/errors";
+import { moderationErrors } from "@domain/moderation/errors";
+import { privacyErrors } from "@domain/privacy/errors";
+import { safetyErrors } from "@domain/safety/errors";
+import { supportErrors } from "@domain/support/errors";
 
 const generalErrors = {
   invalid: [400, "The request is not valid."],
@@ -17,6 +29,18 @@ const generalErrors = {
 export const ERRORS = {
   ...generalErrors,
   ...accountErrors,
+  ...adminErrors,
+  ...divesErrors,
+  ...forumErrors,
+  ...friendsErrors,
+  ...invitationsErrors,
+  ...logbookErrors,
+  ...mediaErrors,
+  ...messagesErrors,
+  ...moderationErrors,
+  ...privacyErrors,
+  ...safetyErrors,
+  ...supportErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -1,9 +1,11 @@
 import type { AccountEvents } from "@domain/account/events";
+import type { DivesEvents } from "@domain/dives/events";
+import type { FriendsEvents } from "@domain/friends/events";
+import type { MessagesEvents } from "@domain/messages/events";
+import type { SafetyEvents } from "@domain/safety/events";
+import type { SupportEvents } from "@domain/support/events";
 
-/** What the server tells an open app over the WebSocket, by feature. */
-interface EventsByFeature {
-  account: AccountEvents;
-}
-
-export type LiveEvent = EventsByFeature[keyof EventsByFeature];
+/** What the server tells an open app over the WebSocket. */
+export type LiveEvent =
+  AccountEvents | DivesEvents | FriendsEvents | MessagesEvents | SafetyEvents | SupportEvents;
 export type LiveEventOf<Type extends LiveEvent["type"]> = Extract<LiveEvent, { type: Type }>;

@@ -3,6 +3,7 @@ import * as admin from "@/admin/strings";
 import * as dives from "@/dives/strings";
 import * as forum from "@/forum/strings";
 import * as friends from "@/friends/strings";
+import * as invitations from "@/invitations/strings";
 import * as logbook from "@/logbook/strings";
 import * as map from "@/map/strings";
 import * as media from "@/media/strings";
@@ -27,6 +28,7 @@ const STRINGS = {
   dives,
   forum,
   friends,
+  invitations,
   logbook,
   map,
   media,

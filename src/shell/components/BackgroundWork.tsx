@@ -1,9 +1,17 @@
 import { useServerLanguage } from "@/account/hooks/useServerLanguage";
 import { usePreloadDeferred } from "@/hooks/deferred";
+import { useLiveConnection } from "@/hooks/useLiveConnection";
+import { useSafetyWatch } from "@/safety/hooks/useSafetyWatch";
+import { useDiveSync } from "@/dives/hooks/useDiveSync";
+import { useMessageWatch } from "@/messages/hooks/useMessageWatch";
 
 /** What runs for as long as a member is signed in, whichever screen is open. One hook per job. */
 export default function BackgroundWork() {
   useServerLanguage();
   usePreloadDeferred();
+  useLiveConnection();
+  useSafetyWatch();
+  useDiveSync();
+  useMessageWatch();
   return null;
 }

@@ -1,4 +1,6 @@
 import { MeContext } from "@/hooks/useMe";
+import CameraHost from "@/media/components/CameraHost";
+import PendingDeletion from "@/privacy/components/PendingDeletion";
 import BackgroundWork from "@/shell/components/BackgroundWork";
 import { useCurrentMe } from "@/shell/hooks/useCurrentMe";
 import type { Me } from "@domain/account/member";
@@ -9,8 +11,15 @@ export default function MemberFrame({ remembered }: { remembered: Me }) {
   const me = useCurrentMe(remembered);
   return (
     <MeContext value={me}>
-      <Stack screenOptions={{ headerShown: false }} />
-      <BackgroundWork />
+      {me.leaving ? (
+        <PendingDeletion />
+      ) : (
+        <>
+          <Stack screenOptions={{ headerShown: false }} />
+          <CameraHost />
+          <BackgroundWork />
+        </>
+      )}
     </MeContext>
   );
 }

@@ -1,3 +1,5 @@
+import { useUnreadCount } from "@/messages/hooks/useUnreadCount";
+import LiveCard from "@/safety/components/LiveCard";
 import TabButton from "@/shell/components/TabButton";
 import { COLUMN, themedSheet } from "@/ui/theme";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
@@ -15,10 +17,12 @@ const TABS = [
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation("shell");
   const styles = useSheet();
+  const unread = useUnreadCount();
   const current = state.routes[state.index]?.name;
 
   return (
     <View>
+      <LiveCard onSafeDiveTab={current === "safe-dive"} />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ route, icon }) => (
@@ -27,6 +31,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               icon={icon}
               label={t(`tabs.${route}`)}
               selected={route === current}
+              unread={route === "messages" ? unread : 0}
               onPress={() => navigation.navigate(route)}
             />
           ))}

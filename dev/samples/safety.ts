@@ -1,0 +1,1 @@
+export async function addSampleSafety(): Promise<void> {}

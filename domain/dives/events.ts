@@ -1,0 +1,1 @@
+export type DivesEvents = { type: "dives.changed" };

@@ -1,0 +1,1 @@
+export type FriendsEvents = { type: "friends.changed" };

@@ -1,0 +1,1 @@
+export type MessagesEvents = { type: "messages.changed" };

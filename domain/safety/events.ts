@@ -1,0 +1,1 @@
+export type SafetyEvents = { type: "safety.changed" };

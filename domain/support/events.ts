@@ -1,0 +1,1 @@
+export type SupportEvents = { type: "support.changed" };

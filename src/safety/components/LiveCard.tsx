@@ -1,0 +1,3 @@
+export default function LiveCard(_props: { onSafeDiveTab: boolean }) {
+  return null;
+}
