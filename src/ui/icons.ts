@@ -86,6 +86,7 @@ export const SYMBOLS = {
   appearance: ["circle.lefthalf.filled", "contrast"],
   help: ["questionmark.circle", "help"],
   signOut: ["rectangle.portrait.and.arrow.right", "logout"],
+  sale: ["tag", "sell"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
