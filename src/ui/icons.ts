@@ -87,6 +87,7 @@ export const SYMBOLS = {
   help: ["questionmark.circle", "help"],
   signOut: ["rectangle.portrait.and.arrow.right", "logout"],
   sale: ["tag", "sell"],
+  folder: ["folder", "folder"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
