@@ -5,6 +5,7 @@ export const MAX_VIDEO_S = 60;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 /** The longest side at which a photo is stored. */
 export const PHOTO_SIDE = 2560;
+export const THUMBNAIL_SIDE = 720;
 /** Of one post or one dive. */
 export const MAX_ATTACHMENTS = 10;
 

@@ -5,7 +5,7 @@ create table media (
   id uuid primary key,
   owner_id uuid not null references users on delete cascade,
   kind text not null check (kind in ('photo', 'video')),
-  content_type text not null check (content_type in ('image/jpeg', 'video/mp4', 'video/quicktime', 'video/webm')),
+  content_type text not null check (content_type in ('image/jpeg', 'video/mp4', 'video/webm')),
   size_bytes integer not null check (size_bytes > 0),
   width integer not null,
   height integer not null,
