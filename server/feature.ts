@@ -4,6 +4,7 @@ import type { Route } from "@server/http/route";
 import type { Job } from "@server/jobs/runner";
 import type { Notice } from "@server/outbox/notice";
 import type { PersonalData } from "@server/personalData";
+import type { SocketWork } from "@server/realtime/hub";
 import type { Services } from "@server/services";
 import type { Router } from "express";
 
@@ -14,6 +15,7 @@ export interface Feature {
   /** What a browser or player opens by a link, outside the JSON API. */
   pages?: (services: Services) => Router;
   jobs?: Job[];
+  socketWork?: SocketWork[];
   notices?: Notice[];
   /** Statements that delete what has been kept long enough. They run every minute. */
   retention?: Sql[];

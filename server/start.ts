@@ -13,6 +13,7 @@ import type { Mailer } from "@server/mail/mailer";
 import { senderJobs } from "@server/outbox/jobs";
 import type { PushSender } from "@server/push/sender";
 import { openBus } from "@server/realtime/bus";
+import { serveSockets } from "@server/realtime/socketServer";
 import type { Services } from "@server/services";
 import type { Settings } from "@server/settings";
 import type { RequestHandler } from "express";
@@ -66,6 +67,7 @@ export async function startServer({
   };
 
   const server = createServer(createApp(services, front));
+  const closeSockets = await serveSockets(server, services);
   await once(server.listen(settings.port), "listening");
   const jobs = [retentionJob, ...senderJobs(), ...features.flatMap((feature) => feature.jobs ?? [])];
   const stopJobs = startJobs(jobs, services);
@@ -75,7 +77,7 @@ export async function startServer({
     port: (server.address() as AddressInfo).port,
     async stop() {
       const cutOff = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
-      await Promise.all([once(server.close(), "close"), stopJobs()]);
+      await Promise.all([once(server.close(), "close"), closeSockets(), stopJobs()]);
       clearTimeout(cutOff);
       await services.bus.close();
       await closePools(pools);
