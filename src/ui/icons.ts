@@ -88,6 +88,7 @@ export const SYMBOLS = {
   signOut: ["rectangle.portrait.and.arrow.right", "logout"],
   sale: ["tag", "sell"],
   folder: ["folder", "folder"],
+  zoomIn: ["plus.magnifyingglass", "zoom_in"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
