@@ -89,6 +89,7 @@ export const SYMBOLS = {
   sale: ["tag", "sell"],
   folder: ["folder", "folder"],
   zoomIn: ["plus.magnifyingglass", "zoom_in"],
+  zoomOut: ["minus.magnifyingglass", "zoom_out"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
