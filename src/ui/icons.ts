@@ -90,6 +90,7 @@ export const SYMBOLS = {
   folder: ["folder", "folder"],
   zoomIn: ["plus.magnifyingglass", "zoom_in"],
   zoomOut: ["minus.magnifyingglass", "zoom_out"],
+  flipCamera: ["arrow.triangle.2.circlepath.camera", "cameraswitch"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
