@@ -91,6 +91,7 @@ export const SYMBOLS = {
   zoomIn: ["plus.magnifyingglass", "zoom_in"],
   zoomOut: ["minus.magnifyingglass", "zoom_out"],
   flipCamera: ["arrow.triangle.2.circlepath.camera", "cameraswitch"],
+  watch: ["applewatch", "watch"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
