@@ -92,6 +92,7 @@ export const SYMBOLS = {
   zoomOut: ["minus.magnifyingglass", "zoom_out"],
   flipCamera: ["arrow.triangle.2.circlepath.camera", "cameraswitch"],
   watch: ["applewatch", "watch"],
+  spreadsheet: ["tablecells", "table_chart"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
