@@ -93,6 +93,7 @@ export const SYMBOLS = {
   flipCamera: ["arrow.triangle.2.circlepath.camera", "cameraswitch"],
   watch: ["applewatch", "watch"],
   spreadsheet: ["tablecells", "table_chart"],
+  bold: ["bold", "format_bold"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
