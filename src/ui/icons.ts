@@ -94,6 +94,7 @@ export const SYMBOLS = {
   watch: ["applewatch", "watch"],
   spreadsheet: ["tablecells", "table_chart"],
   bold: ["bold", "format_bold"],
+  italic: ["italic", "format_italic"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
