@@ -95,6 +95,7 @@ export const SYMBOLS = {
   spreadsheet: ["tablecells", "table_chart"],
   bold: ["bold", "format_bold"],
   italic: ["italic", "format_italic"],
+  bullets: ["list.bullet", "format_list_bulleted"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
