@@ -96,6 +96,7 @@ export const SYMBOLS = {
   bold: ["bold", "format_bold"],
   italic: ["italic", "format_italic"],
   bullets: ["list.bullet", "format_list_bulleted"],
+  numbers: ["list.number", "format_list_numbered"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
