@@ -26,7 +26,7 @@ function readVideo(path) {
  */
 function writingTo(file) {
   const stream = new WritableStream({
-    write: async ({ data, position }) => void (await file.write(data, { position })),
+    write: async ({ data, position }) => void (await file.write(data, 0, data.length, position)),
   });
   return new StreamTarget(stream, { chunked: true, chunkSize: 2 ** 21 });
 }
