@@ -1,0 +1,43 @@
+export const MAILS = {
+  tr: {
+    passwordChanged: (name: string, link: string) => ({
+      subject: "Nefes şifren değişti",
+      text:
+        `Merhaba ${name},\n\nŞifren değiştirildi ve diğer cihazlarından çıkış yapıldı.\n\n` +
+        `Bunu sen yapmadıysan şifreni hemen sıfırla:\n${link}`,
+    }),
+    deletionRequested: (name: string, day: string, link: string) => ({
+      subject: "Nefes hesabın silinecek",
+      text:
+        `Merhaba ${name},\n\nHesabını silme isteğini aldık. Profilin gizlendi; verilerin ${day} tarihinde ` +
+        `kalıcı olarak silinecek.\n\nVazgeçtiysen ya da bunu sen istemediysen o günden önce giriş yap:\n${link}`,
+    }),
+    erased: {
+      subject: "Nefes hesabın silindi",
+      text:
+        "İsteğin üzerine Nefes hesabın ve verilerin silindi. Bu sana gönderdiğimiz son e-posta: artık adresini " +
+        "de saklamıyoruz.\n\nRastgele, nefesin bol olsun.",
+    },
+  },
+  en: {
+    passwordChanged: (name: string, link: string) => ({
+      subject: "Your Nefes password was changed",
+      text:
+        `Hello ${name},\n\nYour password was changed, and your other devices were signed out.\n\n` +
+        `If this was not you, reset your password now:\n${link}`,
+    }),
+    deletionRequested: (name: string, day: string, link: string) => ({
+      subject: "Your Nefes account will be deleted",
+      text:
+        `Hello ${name},\n\nWe have your request to delete your account. Your profile is hidden, and your data ` +
+        `will be erased for good on ${day}.\n\nIf you change your mind, or did not ask for this, sign in ` +
+        `before that day:\n${link}`,
+    }),
+    erased: {
+      subject: "Your Nefes account has been deleted",
+      text:
+        "As you asked, your Nefes account and its data have been erased. This is our last mail to you: we no " +
+        "longer keep your address either.\n\nDive safely.",
+    },
+  },
+};
