@@ -8,6 +8,8 @@ export function securityHeaders(): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        // The rich-text editor's parser is WebAssembly. JavaScript's eval stays forbidden.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         baseUri: ["'none'"],
         objectSrc: ["'none'"],
         formAction: ["'self'"],
