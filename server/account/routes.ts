@@ -10,6 +10,7 @@ import { sql } from "@server/db/queries";
 import { Problem } from "@server/http/problem";
 import { HOUR_S, MINUTE_S } from "@server/http/rateLimits";
 import { guestRoute, memberRoute } from "@server/http/route";
+import { redeemInvitation } from "@server/invitations/queries";
 
 export const accountRoutes = [
   guestRoute(
@@ -17,6 +18,7 @@ export const accountRoutes = [
     { limits: [{ count: 30, perS: HOUR_S }] },
     async ({ db, services, body }) => {
       const memberId = await createMember(db, body);
+      if (body.inviteCode) await redeemInvitation(db, body.inviteCode, memberId);
       await db.run(sql`select queue_notice('account.welcome', 'mail', ${memberId}, ${memberId})`);
       return startSignIn(db, services, memberId);
     },

@@ -1,14 +1,13 @@
 import { pointsApi } from "@domain/points/api";
-import type { Rank } from "@domain/points/ranks";
 import { sql } from "@server/db/queries";
 import type { Feature } from "@server/feature";
 import { memberRoute } from "@server/http/route";
+import { listPointEvents, listRanks } from "@server/points/queries";
 
 export const pointsFeature: Feature = {
   routes: [
-    memberRoute(pointsApi.ranks, {}, async ({ db }) => ({
-      items: await db.many<Rank>(sql`select * from ranks order by min_points`),
-    })),
+    memberRoute(pointsApi.ranks, {}, ({ db }) => listRanks(db)),
+    memberRoute(pointsApi.history, {}, ({ db, query }) => listPointEvents(db, query.cursor)),
   ],
   personalData: {
     tables: ["point_events"],

@@ -12,6 +12,7 @@ import { registration } from "@domain/account/schemas";
 import { router } from "expo-router";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 export default function RegisterForm() {
   const { t } = useTranslation("account");
@@ -19,7 +20,13 @@ export default function RegisterForm() {
   const { control, submit, busy, failure } = useSchemaForm({
     schema: registration,
     defaults: { username: "", email: "", password: "", inviteCode: "", consent: false },
-    fieldOf: { username_taken: "username", email_taken: "email" },
+    fieldOf: {
+      username_taken: "username",
+      email_taken: "email",
+      invite_unknown: "inviteCode",
+      invite_expired: "inviteCode",
+      invite_used: "inviteCode",
+    },
     save: (values) => exchange(accountApi.register, { body: { ...values, language } }).then(enterAccount),
   });
 
@@ -47,6 +54,22 @@ export default function RegisterForm() {
         hint={t("passwordHint")}
       />
       <TextField control={control} name="inviteCode" kind="exact" label={t("fields.inviteCode")} />
+      <View style={styles.texts}>
+        <Button
+          label={t("register.notice")}
+          look="tinted"
+          size="small"
+          style={styles.text}
+          onPress={() => router.push("/legal/privacy")}
+        />
+        <Button
+          label={t("register.rules")}
+          look="tinted"
+          size="small"
+          style={styles.text}
+          onPress={() => router.push("/legal/rules")}
+        />
+      </View>
       <Controller
         control={control}
         name="consent"
@@ -70,3 +93,8 @@ export default function RegisterForm() {
     </Body>
   );
 }
+
+const styles = StyleSheet.create({
+  texts: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  text: { flexGrow: 1 },
+});

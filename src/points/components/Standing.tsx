@@ -1,9 +1,11 @@
+import { useApi } from "@/hooks/useApi";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useMe } from "@/hooks/useMe";
 import { useRanks } from "@/points/hooks/useRanks";
 import Icon from "@/ui/Icon";
 import Text from "@/ui/Text";
 import { themedSheet } from "@/ui/theme";
+import { accountApi } from "@domain/account/api";
 import { rankName, rankProgress } from "@domain/points/ranks";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,7 +15,9 @@ export default function Standing() {
   const { t } = useTranslation("points");
   const styles = useSheet();
   const language = useLanguage();
-  const { rank, points } = useMe();
+  const me = useMe();
+  // Other members change the points, by likes and invitations, so each showing asks afresh.
+  const { rank, points } = useApi(accountApi.me, {}).data ?? me;
   const ranks = useRanks();
   const progress = ranks && rankProgress(ranks, points);
   const share = progress?.share ?? (ranks ? 1 : 0);
