@@ -1,1 +1,4 @@
-export const moderationErrors = {} as const;
+export const moderationErrors = {
+  outranked: [403, "Nobody acts on an equal or higher role."],
+  report_decided: [409, "This report has already been decided."],
+} as const;

@@ -23,6 +23,11 @@ begin
   values (kind, current_member(), member, detail, topic, post);
 end $$;
 
+-- The log keeps the names of a category or a rank, which may be renamed or removed later.
+create function both_names(name text, name_tr text) returns jsonb
+language sql stable
+return jsonb_build_object('name', name, 'nameTr', name_tr);
+
 -- A suspended moderator has no powers.
 create function on_duty(needed member_role) returns boolean
 language sql stable

@@ -1,0 +1,76 @@
+import CategoryIconPicker from "@/admin/components/CategoryIconPicker";
+import { useEntryForm } from "@/admin/hooks/useEntryForm";
+import { call } from "@/api/call";
+import { useApi } from "@/hooks/useApi";
+import Body from "@/ui/Body";
+import Button from "@/ui/Button";
+import Callout from "@/ui/Callout";
+import Failure from "@/ui/Failure";
+import Footer from "@/ui/Footer";
+import Loaded from "@/ui/Loaded";
+import TextField from "@/ui/TextField";
+import { adminApi } from "@domain/admin/api";
+import { categoryFields, type CategoryFields } from "@domain/admin/schemas";
+import { forumApi } from "@domain/forum/api";
+import type { Category } from "@domain/forum/records";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+const BLANK: CategoryFields = { name: "", nameTr: "", description: "", descriptionTr: "", icon: "forum" };
+
+function CategoryForm({ category }: { category?: Category }) {
+  const { t } = useTranslation(["admin", "moderation", "ui"]);
+  const { control, submit, remove, busy, failure } = useEntryForm({
+    schema: categoryFields,
+    defaults: category ?? BLANK,
+    save: (body) =>
+      category
+        ? call(adminApi.changeCategory, { params: { id: category.id }, body })
+        : call(adminApi.addCategory, { body }),
+  });
+  const { value, onChange } = useController({ control, name: "icon" }).field;
+  const removeCategory = ({ id }: Category) =>
+    remove(
+      { title: t("categories.removeQuestion"), confirm: t("ui:remove") },
+      () => call(adminApi.removeCategory, { params: { id } }),
+      t("moderation:did.category.remove"),
+    );
+
+  return (
+    <>
+      <Body>
+        <TextField control={control} name="nameTr" label={t("nameTr")} />
+        <TextField control={control} name="descriptionTr" label={t("categories.descriptionTr")} />
+        <TextField control={control} name="name" label={t("nameEn")} />
+        <TextField control={control} name="description" label={t("categories.descriptionEn")} />
+        <CategoryIconPicker value={value} onChange={onChange} />
+        {category &&
+          (category.topicCount > 0 ? (
+            <Callout tone="muted" text={t("errors.category_in_use")} />
+          ) : (
+            <Button
+              label={t("categories.remove")}
+              icon="delete"
+              look="plain"
+              tone="alarm"
+              onPress={() => removeCategory(category)}
+            />
+          ))}
+      </Body>
+      <Footer>
+        <Failure error={failure} />
+        <Button label={t("ui:save")} busy={busy} onPress={submit} />
+      </Footer>
+    </>
+  );
+}
+
+/** An id that no category has, such as "new", adds one. */
+export default function CategoryEditor({ id }: { id: string }) {
+  const query = useApi(forumApi.categories, {});
+  return (
+    <Loaded query={query}>
+      {({ items }) => <CategoryForm category={items.find((category) => category.id === Number(id))} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,30 @@
+import type { IconName } from "@/ui/icons";
+import type { StaffActionKind } from "@domain/moderation/log";
+
+export const STAFF_ICONS: Record<StaffActionKind, IconName> = {
+  "topic.hide": "hide",
+  "topic.restore": "show",
+  "topic.lock": "lock",
+  "topic.unlock": "unlock",
+  "topic.pin": "pin",
+  "topic.unpin": "pin",
+  "topic.move": "folder",
+  "post.hide": "hide",
+  "post.restore": "show",
+  "member.suspend": "block",
+  "member.reinstate": "checkCircle",
+  "member.clear": "person",
+  "member.role": "shield",
+  "category.add": "folder",
+  "category.change": "folder",
+  "category.order": "folder",
+  "category.remove": "folder",
+  "rank.add": "rank",
+  "rank.change": "rank",
+  "rank.remove": "rank",
+  "ticket.answer": "reply",
+  "ticket.close": "help",
+  "message.remove": "chat",
+  "report.dismiss": "flag",
+  "deletion.process": "delete",
+};
