@@ -1,3 +1,4 @@
+import { siteDay } from "@domain/dives/localTime";
 import type { Catch } from "@domain/dives/schemas";
 import { speciesNamed } from "@domain/dives/species";
 import { COMMUNIQUE, type Species } from "@domain/dives/speciesList";
@@ -20,7 +21,7 @@ function countOf(species: Species, catches: CatchSoFar[]): number {
  */
 export function ruleHints(caught: CatchSoFar, dive: { date: string; catches: CatchSoFar[] }): RuleHint[] {
   const species = speciesNamed(caught.species);
-  const day = dive.date.slice(0, 10);
+  const day = siteDay(dive.date);
   if (!species || day < COMMUNIQUE.from || day > COMMUNIQUE.until) return [];
 
   const { leastCm, leastKg, mostFish, closed, traits } = species;

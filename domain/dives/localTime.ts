@@ -12,3 +12,22 @@ export function siteClock(date: string): Date {
 export function diveDateOf(moment: Date): string {
   return format(moment, "yyyy-MM-dd'T'HH:mm:ssxxx");
 }
+
+/** 01:30. Read from the text, since the hour that a change to summer time skips has no Date on this device. */
+export function siteTime(date: string): string {
+  return date.slice(11, 16);
+}
+
+/** 2026-07-05 */
+export function siteDay(date: string): string {
+  return date.slice(0, 10);
+}
+
+const OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+const offsetOf = (date: string) => OFFSET.exec(date)?.[0] ?? "";
+
+/** A dive's `date` after its `siteClock` was changed. A dive from another time zone keeps its own offset. */
+export function withSiteClock(date: string, clock: Date): string {
+  const isInThisZone = offsetOf(diveDateOf(siteClock(date))) === offsetOf(date);
+  return isInThisZone ? diveDateOf(clock) : diveDateOf(clock).replace(OFFSET, offsetOf(date));
+}

@@ -1,6 +1,8 @@
+import type { LatLng } from "@domain/coordinates";
 import { instant, latitude, longitude, text, uuid, z } from "@domain/schema";
 
 export const MAX_CATCHES = 50;
+export const MAX_SPECIES_LENGTH = 80;
 
 /** A phone's clock or time zone may be wrong by this much. */
 const CLOCK_SLACK_MS = 24 * 3600_000;
@@ -11,7 +13,7 @@ const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().d
 export const catchFields = z.object({
   id: uuid,
   /** Any text. A name from `species.ts` is shown in the reader's language. */
-  species: text(1, 80),
+  species: text(1, MAX_SPECIES_LENGTH),
   count: z.number().int().min(1).max(999),
   /** Of all the row's fish together. */
   weightKg: orNull(z.number().min(0.001).max(1000)),
@@ -69,4 +71,8 @@ const FIELD_NAMES = [...Object.keys(diveFields.shape), ...Object.keys(catchField
 /** Compares what the member entered, whatever else the two carry. */
 export function isSameDive(one: DiveFields, other: DiveFields): boolean {
   return JSON.stringify(one, FIELD_NAMES) === JSON.stringify(other, FIELD_NAMES);
+}
+
+export function pinOf({ lat, lng }: Pick<DiveFields, "lat" | "lng">): LatLng | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }

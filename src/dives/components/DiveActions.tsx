@@ -1,0 +1,40 @@
+import { useDiveActions } from "@/dives/hooks/useDiveActions";
+import { useDive } from "@/dives/hooks/useDiveLog";
+import { useDiveWords } from "@/dives/hooks/useDiveWords";
+import { askFirst, offerActions } from "@/ui/dialogs";
+import { goBack } from "@/ui/goBack";
+import IconButton from "@/ui/IconButton";
+import { toast } from "@/ui/toast";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+export default function DiveActions({ id }: { id: string }) {
+  const { t } = useTranslation(["dives", "ui"]);
+  const dive = useDive(id);
+  const words = useDiveWords();
+  const { remove } = useDiveActions(id);
+  if (!dive) return null;
+
+  const askToDelete = async () => {
+    const agreed = await askFirst({
+      title: t("delete.question"),
+      text: t("delete.text"),
+      confirm: t("delete.action"),
+      tone: "alarm",
+    });
+    if (!agreed || !(await remove())) return;
+    goBack();
+    toast(t("delete.done"));
+  };
+  const offerMore = () =>
+    offerActions(words.place(dive.fields), [
+      { label: t("ui:delete"), icon: "delete", tone: "alarm", onPress: askToDelete },
+    ]);
+
+  return (
+    <>
+      <IconButton icon="edit" label={t("ui:edit")} onPress={() => router.push(`/dives/${id}/edit`)} />
+      <IconButton icon="more" label={t("ui:more")} onPress={offerMore} />
+    </>
+  );
+}

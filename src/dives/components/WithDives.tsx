@@ -1,0 +1,26 @@
+import { useDives } from "@/dives/hooks/useDiveLog";
+import { requestSync, useLastSync } from "@/dives/hooks/useDiveSync";
+import type { LoggedDive } from "@/dives/sync/loggedDive";
+import EmptyState from "@/ui/EmptyState";
+import Skeleton from "@/ui/Skeleton";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+/** Shows the member's dives, or else that they are being read or could not be. */
+export default function WithDives({ children }: { children: (dives: LoggedDive[]) => ReactNode }) {
+  const { t } = useTranslation(["dives", "ui"]);
+  const dives = useDives();
+  const { isFetched, error } = useLastSync();
+
+  // A new phone's empty store says nothing until the server has had its turn.
+  if (dives && (dives.length > 0 || isFetched)) return children(dives);
+  if (!error) return <Skeleton />;
+  return (
+    <EmptyState
+      icon="warning"
+      tone="caution"
+      text={t("storage.notRead")}
+      action={{ label: t("ui:retry"), onPress: requestSync }}
+    />
+  );
+}
