@@ -97,6 +97,7 @@ export const SYMBOLS = {
   italic: ["italic", "format_italic"],
   bullets: ["list.bullet", "format_list_bulleted"],
   numbers: ["list.number", "format_list_numbered"],
+  previous: ["chevron.left", "chevron_left"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
