@@ -1,4 +1,5 @@
 import { useServerLanguage } from "@/account/hooks/useServerLanguage";
+import { useFriendsWatch } from "@/friends/hooks/useFriendsWatch";
 import { usePreloadDeferred } from "@/hooks/deferred";
 import { useLiveConnection } from "@/hooks/useLiveConnection";
 import { useSafetyWatch } from "@/safety/hooks/useSafetyWatch";
@@ -13,5 +14,6 @@ export default function BackgroundWork() {
   useSafetyWatch();
   useDiveSync();
   useMessageWatch();
+  useFriendsWatch();
   return null;
 }
