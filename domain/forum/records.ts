@@ -44,6 +44,8 @@ export interface Topic extends Authored {
   hidden: boolean;
   replyCount: number;
   hasMedia: boolean;
+  /** The caller has blocked its author. */
+  blocked: boolean;
   lastPosition: number;
   /** The position of the first post that the caller has not read. Null when there is none. */
   unreadFrom: number | null;

@@ -2,16 +2,15 @@ import { mediaIds } from "@domain/media/api";
 import { instant, pageQuery, serialId, text, uuid, z } from "@domain/schema";
 
 export const FORUM_PAGE_SIZE = 20;
-export const TITLE_MAX_LENGTH = 120;
-export const BODY_MAX_LENGTH = 20_000;
 export const SEARCH_MAX_LENGTH = 200;
+export const AUTHOR_MAX_LENGTH = 40;
 
 export const TOPIC_FILTERS = ["newest", "mostReplies", "hasMedia"] as const;
 export type TopicFilter = (typeof TOPIC_FILTERS)[number];
 
-export const topicTitle = text(5, TITLE_MAX_LENGTH);
+export const topicTitle = text(5, 120);
 /** Markdown. */
-export const postBody = text(1, BODY_MAX_LENGTH);
+export const postBody = text(1, 20_000);
 export const postPosition = z.coerce.number<number | string>().int().min(0).max(1_000_000_000);
 
 /** With an `id` of the sender's own, a retry posts once. */
@@ -37,7 +36,7 @@ export const searchQuery = pageQuery
     q: text(0, SEARCH_MAX_LENGTH).default(""),
     categoryId: serialId.optional(),
     /** A username. */
-    author: text(0, 40).default(""),
+    author: text(0, AUTHOR_MAX_LENGTH).default(""),
     from: instant.optional(),
     to: instant.optional(),
   })

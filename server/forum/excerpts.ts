@@ -5,13 +5,6 @@ const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|\p{Extended_Pictographic}/gu;
 const EXCERPT_LENGTH = 180;
 const LEAD_LENGTH = 40;
 
-const ESCAPE_OR_MARKUP = /\\([!-/:-@[-`{-~])|\]\([^()\s]*\)|[*[]|~~|^ {0,12}- /gm;
-
-/** A body on one line, without the marks that the editor writes. Parsing twenty bodies would cost more than the search. */
-export function withoutMarkup(body: string): string {
-  return body.replace(ESCAPE_OR_MARKUP, "$1").replace(/\s+/g, " ").trim();
-}
-
 /** The words of the texts that start as a typed word does. No stem or softened form differs in its first two letters. */
 export function candidateWords(typed: string, texts: string[]): string[] {
   const starts = new Set(

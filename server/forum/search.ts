@@ -1,11 +1,12 @@
 import type { Paged } from "@domain/endpoint";
 import { fold } from "@domain/fold";
+import { withoutMarkup } from "@domain/forum/markup";
 import type { SearchHit } from "@domain/forum/records";
 import { FORUM_PAGE_SIZE, type SearchQuery } from "@domain/forum/schemas";
 import { instant, uuid, z } from "@domain/schema";
 import { sql, type Db } from "@server/db/queries";
 import { isBlocked, presentAuthor, type AuthoredRow } from "@server/forum/authors";
-import { candidateWords, excerptOf, markWords, withoutMarkup } from "@server/forum/excerpts";
+import { candidateWords, excerptOf, markWords } from "@server/forum/excerpts";
 import { pageOf, readCursor } from "@server/http/cursor";
 import type { MemberContext } from "@server/http/route";
 

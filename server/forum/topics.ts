@@ -10,7 +10,7 @@ export type TopicRow = AuthoredRow<Topic>;
 /** A `TopicRow` of the topic `t`. */
 export const TOPIC_COLUMNS = sql`
   t.id, t.category_id, t.title, t.pinned, t.locked, t.hidden, t.reply_count, t.posts_with_media > 0 as has_media,
-  t.last_position, t.last_post_at,
+  t.last_position, t.last_post_at, ${isBlocked(sql`t.author_id`)} as blocked,
   (select member_card(u) from users u where u.id = t.author_id) as author,
   nullif(
     coalesce((select r.position from topic_reads r where r.topic_id = t.id), -1), t.last_position
