@@ -11,3 +11,7 @@ export const passwordChange = z.object({ password: currentPassword, newPassword 
 export const emailChange = z.object({ email, password: currentPassword });
 
 export const deletionWish = z.object({ password: currentPassword, erasePosts: z.boolean().nullish() });
+
+export type PasswordChange = z.output<typeof passwordChange>;
+export type EmailChange = z.output<typeof emailChange>;
+export type DeletionWish = z.output<typeof deletionWish>;

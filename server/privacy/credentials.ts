@@ -1,3 +1,4 @@
+import type { EmailChange, PasswordChange } from "@domain/privacy/schemas";
 import { requirePassword, setPassword } from "@server/account/passwords";
 import { endAllSignIns } from "@server/account/signIns";
 import { sql, type Db } from "@server/db/queries";
@@ -12,7 +13,7 @@ async function dropResetCode(db: Db, memberId: string): Promise<void> {
 /** Whoever knew the old password is signed out. This device stays signed in, and keeps its push token. */
 export async function changePassword(
   { db, member }: MemberContext,
-  { password, newPassword }: { password: string; newPassword: string },
+  { password, newPassword }: PasswordChange,
 ): Promise<void> {
   await requirePassword(db, member.id, password);
   await setPassword(db, member.id, newPassword);
@@ -24,7 +25,7 @@ export async function changePassword(
 /** Whoever reads the old mailbox must not be able to reset the password with a code that is already there. */
 export async function changeEmail(
   { db, member }: MemberContext,
-  { email, password }: { email: string; password: string },
+  { email, password }: EmailChange,
 ): Promise<void> {
   await requirePassword(db, member.id, password);
   const changed = await db.run(sql`
