@@ -66,4 +66,6 @@ export const safetyApi = {
   saveRescueDetails: endpoint("PUT", "/me/rescue-details", { body: rescueDetails }).answers<RescueDetails>(),
 
   registerPushToken: endpoint("POST", "/push-tokens", { body: pushToken }).answers(),
+  /** Forgets the token of this sign-in, for a phone on which notifications are switched off. */
+  removePushToken: endpoint("DELETE", "/push-tokens").answers(),
 };

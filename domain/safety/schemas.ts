@@ -63,10 +63,11 @@ export const pushToken = z.object({
     .string()
     .min(1)
     .max(1024)
-    .regex(/^[!-~]*$/),
+    .regex(/^[\w:.-]*$/),
   platform: z.enum(["ios", "android"]),
 });
 
 export type SessionStart = z.output<typeof sessionStart>;
 export type Ping = z.output<typeof ping>;
 export type RescueDetails = z.output<typeof rescueDetails>;
+export type PushToken = z.output<typeof pushToken>;

@@ -1,5 +1,6 @@
 import { sql } from "@server/db/queries";
 import type { Job } from "@server/jobs/runner";
+import { oldDeliveries } from "@server/outbox/queries";
 
 const spentRateLimits = sql`delete from rate_limits where expire < extract(epoch from now()) * 1000`;
 
@@ -8,7 +9,8 @@ export const retentionJob: Job = {
   name: "retention",
   everyMs: 60_000,
   async run({ pools, features, log }) {
-    for (const statement of [spentRateLimits, ...features.flatMap((feature) => feature.retention ?? [])]) {
+    const ofFeatures = features.flatMap((feature) => feature.retention ?? []);
+    for (const statement of [spentRateLimits, oldDeliveries, ...ofFeatures]) {
       await pools.owner.run(statement).catch((err: unknown) => log.error({ err }, "retention step failed"));
     }
   },

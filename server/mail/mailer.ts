@@ -11,8 +11,11 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** The library would keep a silent connection for ten minutes, while each retry opens another. */
+const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl, { from });
+  const transport = createTransport({ url: smtpUrl, ...TIMEOUTS_MS }, { from });
   return {
     async send(mail) {
       await transport.sendMail(mail);

@@ -28,6 +28,8 @@ create table deliveries (
 );
 create index on deliveries (channel, urgent, due_at) where state = 'waiting';
 create index on deliveries (user_id, subject_id);
+create index on deliveries (subject_id);
+create index on deliveries (done_at) where done_at is not null;
 alter table deliveries enable row level security;
 
 -- Not granted to requests: triggers and functions that run as the owner call it.
@@ -36,3 +38,21 @@ language plpgsql as $$
 begin
   insert into deliveries (kind, channel, user_id, subject_id) values (kind, channel, recipient, subject);
 end $$;
+
+-- An urgent row has senders and database connections of its own, so it never waits behind ordinary ones.
+create function queue_urgent_notice(kind text, channels text[], recipients uuid[], subject uuid) returns void
+language plpgsql as $$
+begin
+  insert into deliveries (kind, channel, user_id, subject_id, urgent)
+  select kind, way, recipient, subject, true from unnest(recipients) recipient, unnest(channels) way;
+end $$;
+
+create function wake_sender() returns trigger
+language plpgsql as $$
+begin
+  perform pg_notify(concat('nefes_', case when new.urgent then 'urgent_' end, new.channel), '');
+  return null;
+end $$;
+-- Ordinary pushes are left to their sender's next look: they are many, and commits that notify take turns.
+create trigger wake_sender after insert on deliveries
+  for each row when (new.urgent or new.channel <> 'push') execute function wake_sender();

@@ -1,57 +1,49 @@
 import type { Job } from "@server/jobs/runner";
-import type { Channel } from "@server/outbox/notice";
-import { claimDeliveries, finishDelivery, type Delivery } from "@server/outbox/queries";
-import type { Services } from "@server/services";
+import { batchSender } from "@server/outbox/batch";
+import { claimDeliveries, type Lane } from "@server/outbox/queries";
 
-const BATCH_SIZE = 20;
-const MOST_ATTEMPTS = 4;
+const BATCH_SIZE = 500;
 
-async function deliver(delivery: Delivery, services: Services): Promise<"sent" | "skipped"> {
-  const { kind, channel, deliveryId } = delivery;
-  const { pools, pushSender, mailer, features } = services;
-  const notice = features.flatMap((feature) => feature.notices ?? []).find((each) => each.kind === kind);
-  if (!notice) throw new Error(`No feature declares the notice "${kind}".`);
-  const subject = await pools.owner.maybe<{ id: string }>(notice.subjects([delivery.subjectId]));
-  if (!subject) return "skipped";
+/** Claims rows while it has room and leaves them sending, so one that hangs takes up only its own place. */
+function senderJob(lane: Lane, mostAtOnce: number): Job {
+  const name = lane.urgent ? `urgent_${lane.channel}` : lane.channel;
+  const underWay = new Set<Promise<void>>();
 
-  if (channel === "push") {
-    const words = notice.push?.(subject, delivery);
-    if (!words || !pushSender || delivery.mutedPushes.some((muted) => muted === notice.mutedBy))
-      return "skipped";
-    const { title, body, ...data } = words;
-    await pushSender.send(delivery.userId, title, body, { ...data, kind, deliveryId });
-  } else if (channel === "mail") {
-    const words = notice.mail?.(subject, delivery, services);
-    if (!words) return "skipped";
-    await mailer.send({ ...words, to: delivery.email });
-  } else {
-    await pools.owner.transaction(async (db) => notice.message?.(subject, delivery, services, db));
-  }
-  return "sent";
-}
-
-function senderJob(channel: Channel): Job {
   return {
-    name: `send ${channel}`,
-    everyMs: 250,
-    async run(services) {
-      const db = services.pools.owner;
-      const batch = await claimDeliveries(db, channel, BATCH_SIZE);
-      await Promise.all(
-        batch.map(async (delivery) => {
-          try {
-            await finishDelivery(db, delivery.deliveryId, await deliver(delivery, services));
-          } catch (err) {
-            services.log.warn({ err, deliveryId: delivery.deliveryId }, "delivery failed");
-            if (delivery.attempts >= MOST_ATTEMPTS) await finishDelivery(db, delivery.deliveryId, "failed");
-          }
-        }),
-      );
-      return batch.length > 0 ? 0 : undefined;
+    name: `send ${name}`,
+    everyMs: 500,
+    wakeOn: `nefes_${name}`,
+    async run(services, runAgain) {
+      const room = Math.min(mostAtOnce - underWay.size, BATCH_SIZE);
+      if (room === 0) return;
+      const pool = lane.urgent ? services.pools.alerts : services.pools.owner;
+      const notices = services.features.flatMap((feature) => feature.notices ?? []);
+      const heldBack = name === "push" ? notices.flatMap((notice) => notice.holdsBackPushesOf ?? []) : [];
+      const batch = await claimDeliveries(pool, lane, room, heldBack);
+      if (batch.length === 0) return;
+
+      const deliver = batchSender(services, pool, lane.channel, notices);
+      for (const delivery of batch) {
+        const sending = deliver(delivery).then(() => {
+          underWay.delete(sending);
+          runAgain();
+        });
+        underWay.add(sending);
+      }
+      if (batch.length === room) runAgain();
     },
+    finish: () => Promise.all(underWay),
   };
 }
 
 export function senderJobs(): Job[] {
-  return [senderJob("push"), senderJob("mail"), senderJob("message")];
+  return [
+    senderJob({ channel: "push", urgent: true }, 2000),
+    senderJob({ channel: "message", urgent: true }, 100),
+    // Each mail takes a connection, and mail servers commonly allow a client 50.
+    senderJob({ channel: "mail", urgent: true }, 25),
+    senderJob({ channel: "push", urgent: false }, 200),
+    senderJob({ channel: "message", urgent: false }, 100),
+    senderJob({ channel: "mail", urgent: false }, 10),
+  ];
 }

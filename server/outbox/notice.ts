@@ -24,9 +24,12 @@ export interface Notice<Subject extends { id: string } = { id: string }> {
   kind: string;
   /** The setting with which a member switches this push off. */
   mutedBy?: OptionalPush;
+  /** Selects the members whose ordinary pushes must wait, since an offline iPhone keeps only the newest. */
+  holdsBackPushesOf?: Sql;
   /** Selects what a batch of rows is about, as the owner. */
   subjects(ids: string[]): Sql;
   push?(subject: Subject, to: Recipient): PushWords | null;
   mail?(subject: Subject, to: Recipient, services: Services): Omit<Mail, "to"> | null;
+  /** May run more than once for a row, so it must be idempotent by `to.deliveryId`. */
   message?(subject: Subject, to: Recipient, services: Services, db: Db): Promise<void>;
 }

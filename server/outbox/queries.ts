@@ -1,31 +1,67 @@
-import { sql, type Db } from "@server/db/queries";
+import { empty, join, sql, type Db, type Sql } from "@server/db/queries";
 import type { Channel, Recipient } from "@server/outbox/notice";
 
-export interface Delivery extends Recipient {
-  kind: string;
+/** The rows that one sender takes. */
+export interface Lane {
   channel: Channel;
+  urgent: boolean;
+}
+
+export interface Delivery extends Recipient, Lane {
+  kind: string;
   subjectId: string;
+  /** Counting this one. */
   attempts: number;
+  ageS: number;
+  /** The recipient's deletion is pending. */
+  leaving: boolean;
 }
 
-/** Leases due rows. If this process dies, they come due again when the lease ends. */
-export function claimDeliveries(db: Db, channel: Channel, most: number): Promise<Delivery[]> {
+export interface DeliveryResult {
+  id: string;
+  attempts: number;
+  state: "sent" | "skipped" | "failed" | "waiting";
+  /** For a row that waits: the seconds until its next try. */
+  pauseS?: number;
+}
+
+export const oldDeliveries = sql`delete from deliveries where done_at < now() - interval '30 days'`;
+
+/** An all-clear must not overtake its alert. As an aggregate, this is one index lookup a row in every plan. */
+const nextForItsSubject = sql`
+  and d.seq = (
+    select min(seq) filter (where state = 'waiting' and urgent and channel = d.channel)
+    from deliveries where user_id = d.user_id and subject_id = d.subject_id
+  )`;
+
+/** Leases due rows for 8 seconds. If this process dies, they come due again when the lease ends. */
+export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[]): Promise<Delivery[]> {
   return db.many(sql`
-    with due as (
-      select id from deliveries where state = 'waiting' and channel = ${channel} and due_at <= now()
-      order by urgent desc, due_at limit ${most} for no key update skip locked
+    with claimed as (
+      update deliveries set attempts = attempts + 1, due_at = now() + interval '8 seconds'
+      where id = any(array(
+        select id from deliveries d
+        where state = 'waiting' and channel = ${lane.channel} and urgent = ${lane.urgent} and due_at <= now()
+          ${lane.urgent ? nextForItsSubject : empty}
+          ${heldBack.length > 0 ? sql`and user_id not in (${join(heldBack, " union all ")})` : empty}
+        order by due_at limit ${most} for no key update skip locked
+      ))
+      returning *
     )
-    update deliveries d set attempts = attempts + 1, due_at = now() + interval '8 seconds'
-    from due, users u, accounts a
-    where d.id = due.id and u.id = d.user_id and a.user_id = d.user_id
-    returning d.id as delivery_id, d.kind, d.channel, d.subject_id, d.attempts, d.user_id, u.username,
-      a.email, a.email_confirmed_at is not null as email_confirmed, a.language, a.muted_pushes`);
+    select d.id as delivery_id, d.kind, d.channel, d.urgent, d.subject_id, d.attempts, d.user_id,
+      extract(epoch from now() - d.created_at) as age_s, u.username, u.leaving,
+      a.email, a.email_confirmed_at is not null as email_confirmed, a.language, a.muted_pushes
+    from claimed d join users u on u.id = d.user_id join accounts a on a.user_id = d.user_id
+    order by d.user_id, d.seq`);
 }
 
-export async function finishDelivery(
-  db: Db,
-  id: string,
-  state: "sent" | "skipped" | "failed",
-): Promise<void> {
-  await db.run(sql`update deliveries set state = ${state}, done_at = now() where id = ${id}`);
+/** A try that has lost its lease may still report that it got through, and nothing else. */
+export async function recordResults(db: Db, results: readonly DeliveryResult[]): Promise<void> {
+  await db.run(sql`
+    update deliveries d
+    set state = result.state, done_at = case when result.state <> 'waiting' then now() end,
+      due_at = now() + make_interval(secs => coalesce(result."pauseS", 0))
+    from json_to_recordset(${JSON.stringify(results)}) as result (id uuid, attempts integer, state text, "pauseS" float8)
+    where d.id = any(${results.map(({ id }) => id)}) and d.id = result.id and d.state <> 'sent'
+      and (d.attempts = result.attempts or result.state = 'sent')`);
 }

@@ -1,3 +1,5 @@
+import type { PushTone } from "@domain/safety/pushChannels";
+
 /** A push passes through Apple or Google: it never holds a note, position, blood type or message text. */
 export interface PushData {
   kind: string;
@@ -7,9 +9,11 @@ export interface PushData {
   deliveryId: string;
   /** Set on safety notices. */
   sessionId?: string;
+  /** "usual" by default. */
+  tone?: PushTone;
 }
 
 export interface PushSender {
   /** Sends to each of the member's devices. Rejects when it should be tried again. */
-  send(userId: string, title: string, body: string, data: PushData): Promise<void>;
+  send(userId: string, title: string, body: string, data: PushData): Promise<"no device" | void>;
 }
