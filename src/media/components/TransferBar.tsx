@@ -18,7 +18,7 @@ export default function TransferBar({ label, progress }: { label: string; progre
         width={null}
         borderWidth={0}
         color={colors.action}
-        unfilledColor={colors.actionTint}
+        unfilledColor={colors.hairline}
       />
     </View>
   );
