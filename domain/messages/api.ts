@@ -3,7 +3,7 @@ import { endpoint, type List, type Paged } from "@domain/endpoint";
 import type { Media } from "@domain/media/api";
 import { byId, byUserId, pageQuery, serialId, text, uuid, z } from "@domain/schema";
 
-export const MESSAGE_MAX_LENGTH = 4000;
+export const messageBody = text(0, 4000);
 
 /** What makes a message a card from Nefes itself. Only the server writes one. */
 export interface SystemCard {
@@ -48,7 +48,7 @@ export interface Conversation {
 }
 
 const newMessage = z
-  .object({ id: uuid, body: text(0, MESSAGE_MAX_LENGTH).nullish(), mediaId: uuid.nullish() })
+  .object({ id: uuid, body: messageBody.nullish(), mediaId: uuid.nullish() })
   .refine(({ body, mediaId }) => body || mediaId, { path: ["body"], error: "required" });
 
 export type NewMessage = z.output<typeof newMessage>;

@@ -36,6 +36,8 @@ export function openSocket(
   function close(): void {
     clearTimeout(timer);
     socket.onmessage = socket.onclose = null;
+    // Android ignores a close during the handshake.
+    socket.onopen = close;
     socket.close(1000);
   }
 

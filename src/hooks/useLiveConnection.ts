@@ -1,3 +1,4 @@
+import { repeatOvertakenLoads } from "@/api/overtakenLoads";
 import { queryClient, refresh } from "@/api/queryClient";
 import { keepConnected } from "@/api/socketKeeper";
 import { useInForeground } from "@/hooks/useInForeground";
@@ -13,6 +14,7 @@ export function useLiveConnection(): void {
   const wanted = useInForeground() || Platform.OS === "web";
   useEffect(() => (wanted ? keepConnected(id) : undefined), [id, wanted]);
 
+  useEffect(() => repeatOvertakenLoads(), []);
   useLiveEvent("ready", () => queryClient.invalidateQueries());
   useLiveEvent("me.changed", () => refresh(accountApi.me));
 }

@@ -1,3 +1,6 @@
+import { useApi } from "@/hooks/useApi";
+import { messagesApi } from "@domain/messages/api";
+
 export function useUnreadCount(): number {
-  return 0;
+  return useApi(messagesApi.unread, {}).data?.count ?? 0;
 }
