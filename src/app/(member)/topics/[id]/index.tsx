@@ -1,0 +1,8 @@
+import TopicScreen from "@/forum/components/TopicScreen";
+import { useLocalSearchParams } from "expo-router";
+
+export default function TopicRoute() {
+  const { id, post, position } = useLocalSearchParams<{ id: string; post?: string; position?: string }>();
+  const opening = post ? { post } : { position: Number(position) || undefined };
+  return <TopicScreen key={`${id} ${post}`} topicId={id} opening={opening} />;
+}

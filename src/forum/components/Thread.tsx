@@ -1,0 +1,110 @@
+import ThreadPost from "@/forum/components/ThreadPost";
+import TopicBadges from "@/forum/components/TopicBadges";
+import { useReadMark } from "@/forum/hooks/useReadMark";
+import { useScrollToPost } from "@/forum/hooks/useScrollToPost";
+import type { Opening, ThreadQuery } from "@/forum/hooks/useThread";
+import { hrefOfPost } from "@/forum/navigation";
+import Button from "@/ui/Button";
+import Failure from "@/ui/Failure";
+import Text from "@/ui/Text";
+import { GUTTER } from "@/ui/theme";
+import { usePullToRefresh } from "@/ui/usePullToRefresh";
+import type { Post, Topic } from "@domain/forum/records";
+import { FORUM_PAGE_SIZE } from "@domain/forum/schemas";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View, type ViewToken } from "react-native";
+
+type Props = { topic: Topic; posts: Post[]; query: ThreadQuery; opening: Opening };
+
+export default function Thread({ topic, posts, query, opening }: Props) {
+  const { t } = useTranslation("forum");
+  const refreshControl = usePullToRefresh(query.refetch);
+  const [target, setTarget] = useState(opening);
+  const targetIndex = posts.findIndex(
+    ({ id, position }) => id === target.post || position >= (target.position ?? Infinity),
+  );
+  const scrolling = useScrollToPost(targetIndex, target);
+
+  const [seen, setSeen] = useState(-1);
+  // A FlatList refuses a listener that changes.
+  const [noteSeen] = useState(() => ({ viewableItems }: { viewableItems: ViewToken<Post>[] }) => {
+    setSeen((before) => Math.max(before, ...viewableItems.map(({ item }) => item.position)));
+  });
+  // The last positions may be deleted posts, which nobody can scroll to.
+  const hasSeenAll = !query.hasNextPage && seen >= (posts.at(-1)?.position ?? -1);
+  useReadMark(topic, hasSeenAll ? topic.lastPosition : seen);
+
+  function jumpTo(postId: string) {
+    if (posts.some(({ id }) => id === postId)) setTarget({ post: postId });
+    else router.push(hrefOfPost({ topicId: topic.id, postId }));
+  }
+
+  async function showEarlier() {
+    const { data, isSuccess } = await query.fetchPreviousPage();
+    if (isSuccess) setTarget({ post: data.pages[0]?.items.at(-1)?.id });
+  }
+
+  function showLater() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      // Earlier posts move all the others, which the list would not measure again.
+      key={posts[0]?.id}
+      {...scrolling}
+      tabIndex={0}
+      data={posts}
+      renderItem={({ item, index }) => (
+        <ThreadPost post={item} topic={topic} spotlit={index === targetIndex} onJump={jumpTo} />
+      )}
+      initialNumToRender={FORUM_PAGE_SIZE}
+      onViewableItemsChanged={noteSeen}
+      onEndReached={query.isError ? undefined : showLater}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <View style={styles.end}>
+          <TopicBadges topic={topic} />
+          <Text role="heading" aria-level={2} variant="figure" selectable>
+            {topic.title ?? t("topic.erased")}
+          </Text>
+          <Text variant="small" color="muted">
+            {t("replies", { count: topic.replyCount })}
+          </Text>
+          {query.isFetchPreviousPageError && <Failure error={query.error} />}
+          {query.hasPreviousPage && (
+            <Button
+              label={t("topic.earlier")}
+              icon="up"
+              look="tinted"
+              size="small"
+              busy={query.isFetchingPreviousPage}
+              onPress={showEarlier}
+            />
+          )}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.end}>
+          {query.isFetchNextPageError && <Failure error={query.error} />}
+          {query.hasNextPage && (
+            <Button
+              label={t("topic.later")}
+              icon="down"
+              look="tinted"
+              size="small"
+              busy={query.isFetchingNextPage}
+              onPress={showLater}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 14 },
+});

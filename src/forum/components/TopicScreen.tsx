@@ -1,0 +1,65 @@
+import { failedWith } from "@/api/ApiError";
+import ReplyBar from "@/forum/components/ReplyBar";
+import Thread from "@/forum/components/Thread";
+import { useCategoryName } from "@/forum/hooks/useCategories";
+import { useTopicMenu } from "@/forum/hooks/useMenus";
+import { useRichTextReader } from "@/forum/hooks/useRichTextReader";
+import { useThread, type Opening } from "@/forum/hooks/useThread";
+import { useRefreshOnReturn } from "@/hooks/useRefreshOnReturn";
+import EmptyState from "@/ui/EmptyState";
+import Footer from "@/ui/Footer";
+import { goBack } from "@/ui/goBack";
+import IconButton from "@/ui/IconButton";
+import Loaded from "@/ui/Loaded";
+import Page from "@/ui/Page";
+import Skeleton from "@/ui/Skeleton";
+import { forumApi } from "@domain/forum/api";
+import { useTranslation } from "react-i18next";
+
+export default function TopicScreen({ topicId, opening }: { topicId: string; opening: Opening }) {
+  const { t } = useTranslation(["forum", "ui"]);
+  const query = useThread(topicId, opening);
+  const canDrawPosts = useRichTextReader() !== undefined;
+  const openMenu = useTopicMenu();
+  useRefreshOnReturn(forumApi.posts);
+
+  const wasRemoved = failedWith(query.error, "topic_removed");
+  const isGone = wasRemoved || failedWith(query.error, "not_found", "invalid");
+  const topic = isGone ? undefined : query.data?.pages.at(-1)?.topic;
+  const category = useCategoryName(topic?.categoryId);
+
+  return (
+    <Page
+      title={category ?? t("topic.title")}
+      actions={topic && <IconButton icon="more" label={t("topic.actions")} onPress={() => openMenu(topic)} />}
+    >
+      {isGone ? (
+        <EmptyState
+          icon={wasRemoved ? "hide" : "search"}
+          text={t(wasRemoved ? "errors.topic_removed" : "ui:errors.not_found")}
+          action={{ label: t("ui:goBack"), onPress: goBack }}
+        />
+      ) : (
+        <Loaded query={query}>
+          {({ pages }) =>
+            topic && canDrawPosts ? (
+              <>
+                <Thread
+                  topic={topic}
+                  posts={pages.flatMap((page) => page.items)}
+                  query={query}
+                  opening={opening}
+                />
+                <Footer>
+                  <ReplyBar topic={topic} />
+                </Footer>
+              </>
+            ) : (
+              <Skeleton />
+            )
+          }
+        </Loaded>
+      )}
+    </Page>
+  );
+}
