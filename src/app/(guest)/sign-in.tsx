@@ -1,4 +1,5 @@
 import SignInForm from "@/account/components/SignInForm";
+import WaitingReportNotice from "@/safety/components/WaitingReportNotice";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +7,7 @@ export default function SignInRoute() {
   const { t } = useTranslation("account");
   return (
     <Page title={t("signIn.title")}>
+      <WaitingReportNotice />
       <SignInForm />
     </Page>
   );
