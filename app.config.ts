@@ -4,7 +4,7 @@ import manifest from "./package.json";
 
 // Two ids, so that a dev build installs beside the store's.
 const isRelease = process.env.APP_VARIANT === "release";
-const appId = isRelease ? "app.nefes" : "app.nefes.dev";
+const appId = (process.env.APP_ID || "app.nefes") + (isRelease ? "" : ".dev");
 
 const serverUrl = isRelease ? process.env.PUBLIC_URL : undefined;
 if (isRelease && !serverUrl?.startsWith("https://")) {

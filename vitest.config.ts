@@ -1,7 +1,8 @@
 import { resolve } from "node:path";
 import { defineConfig } from "vitest/config";
 
-export default defineConfig({
+// `--mode build` runs the slow checks of the production builds in place of the server tests.
+export default defineConfig(({ mode }) => ({
   resolve: {
     alias: [
       { find: /^@(domain|server|dev|test)\//, replacement: `${resolve("$1")}/` },
@@ -10,11 +11,14 @@ export default defineConfig({
     ],
   },
   test: {
-    include: ["test/**/*.test.ts"],
-    exclude: ["test/app/**", "test/browser/**", "test/build/**"],
+    include: [mode === "build" ? "test/build/*.check.ts" : "test/**/*.test.ts"],
+    exclude: ["test/app/**", "test/browser/**"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 20_000 } },
-    reporters: ["default", ["json", { outputFile: "test-results/server.json" }]],
+    reporters: [
+      "default",
+      ["json", { outputFile: `test-results/${mode === "build" ? mode : "server"}.json` }],
+    ],
   },
-});
+}));

@@ -5,5 +5,7 @@ export const STAND_IN_SETTINGS = {
   tokenSecret: "nefes-dev-token-secret-nefes-dev-token-secret",
   cipherKeys: [{ id: "dev", secret: Buffer.alloc(32, "nefes-dev") }],
   operator: { name: "Sample Operator", contact: "operator@nefes.example" },
+  duties: "all",
+  trustedProxies: [],
   rateLimitFactor: 1000,
 } satisfies Partial<Settings>;

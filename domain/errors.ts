@@ -17,6 +17,7 @@ const generalErrors = {
   unauthorized: [401, "The access token is missing, expired or revoked."],
   forbidden: [403, "You may not do this."],
   suspended: [403, "Your account is suspended."],
+  https_required: [403, "Use HTTPS."],
   not_found: [404, "There is no such thing."],
   conflict: [409, "That conflicts with what is already stored."],
   too_large: [413, "The request is too large."],

@@ -67,17 +67,17 @@ export async function startServer({
   };
 
   const server = createServer(createApp(services, front));
-  const closeSockets = await serveSockets(server, services);
-  await once(server.listen(settings.port), "listening");
+  const closeSockets = settings.duties === "jobs" ? null : await serveSockets(server, services);
+  await once(server.listen(settings.port, settings.host), "listening");
   const jobs = [retentionJob, ...senderJobs(), ...features.flatMap((feature) => feature.jobs ?? [])];
-  const stopJobs = startJobs(jobs, services);
+  const stopJobs = startJobs(settings.duties === "web" ? [] : jobs, services);
 
   return {
     services,
     port: (server.address() as AddressInfo).port,
     async stop() {
       const cutOff = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
-      await Promise.all([once(server.close(), "close"), closeSockets(), stopJobs()]);
+      await Promise.all([once(server.close(), "close"), closeSockets?.(), stopJobs()]);
       clearTimeout(cutOff);
       await services.bus.close();
       await closePools(pools);
