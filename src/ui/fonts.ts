@@ -1,3 +1,5 @@
+import { SYMBOL_FONT_FILES } from "@/ui/symbolFont";
+
 /** Each weight is a family of its own, since Android cannot pick a weight among fonts loaded at run time. */
 export const FONTS = {
   regular: "Barlow-Medium",
@@ -8,6 +10,7 @@ export const FONTS = {
 };
 
 export const FONT_FILES = {
+  ...SYMBOL_FONT_FILES,
   [FONTS.regular]: require("@/assets/fonts/Barlow-Medium.ttf"),
   [FONTS.italic]: require("@/assets/fonts/Barlow-MediumItalic.ttf"),
   [FONTS.semibold]: require("@/assets/fonts/Barlow-SemiBold.ttf"),

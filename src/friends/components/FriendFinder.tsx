@@ -9,6 +9,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
+import { useDebounce } from "use-debounce";
 
 /** The friend list, or a search of all members while something is typed. */
 export default function FriendFinder() {
@@ -39,7 +40,8 @@ export default function FriendFinder() {
 
 function Matches({ name }: { name: string }) {
   const { t } = useTranslation("friends");
-  const matches = useApi(friendsApi.search, { query: { q: name } }, { placeholderData: keepPreviousData });
+  const [q] = useDebounce(name, 200);
+  const matches = useApi(friendsApi.search, { query: { q } }, { placeholderData: keepPreviousData });
   return <MemberList query={matches} empty={<EmptyState icon="search" text={t("noMatch")} />} />;
 }
 

@@ -1,0 +1,2 @@
+/** iOS draws its own symbols. */
+export const SYMBOL_FONT_FILES = {};
