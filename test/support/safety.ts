@@ -50,3 +50,10 @@ export async function systemCards(member) {
   const messages = (body.items ?? []).sort((one, other) => one.seq - other.seq);
   return messages.map((message) => ({ ...message.system, body: message.body }));
 }
+
+export const confirmAddress = (server, member) =>
+  server.query("update accounts set email_confirmed_at = now() where user_id = $1", [member.id]);
+
+/** The link in a contact's alert mail, if it has one. */
+export const alertLinkOf = (server, contact) =>
+  server.mailsTo(contact).flatMap(({ text }) => text.match(/http\S+alert-link\S+/) ?? [])[0];
