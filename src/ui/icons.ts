@@ -98,6 +98,7 @@ export const SYMBOLS = {
   bullets: ["list.bullet", "format_list_bulleted"],
   numbers: ["list.number", "format_list_numbered"],
   previous: ["chevron.left", "chevron_left"],
+  swimmer: ["figure.open.water.swim", "pool"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof SYMBOLS;
