@@ -61,6 +61,8 @@ const useSheet = themedSheet((colors) => ({
   wrapping: { flexWrap: "wrap" },
   chip: {
     minHeight: TAP_SIZE,
+    minWidth: TAP_SIZE,
+    justifyContent: "center",
     flexDirection: "row",
     alignItems: "center",
     gap: 4,

@@ -18,9 +18,7 @@ export default function FriendList({ onSearch }: { onSearch: () => void }) {
           data: members.filter(({ relation }) => relation === group),
         }))
       }
-      empty={
-        <EmptyState icon="people" text={t("empty")} action={{ label: t("search"), onPress: onSearch }} />
-      }
+      empty={<EmptyState icon="people" text={t("empty")} action={{ label: t("find"), onPress: onSearch }} />}
     />
   );
 }
