@@ -2,6 +2,7 @@ import { addSampleDives } from "@dev/samples/dives";
 import { control, expect, field, inspect, shown, test } from "@test/support/browser";
 import { aCatch, aDive } from "@test/support/dives";
 import { photoFile } from "@test/support/mediaFiles";
+import { PASSWORD } from "@test/support/server";
 
 const row = (page, place) => page.getByRole("button", { name: place });
 const card = (page, name) => page.getByRole("group", { name, exact: true });
@@ -279,4 +280,76 @@ test("photos picked offline survive a restart, and one that fails holds up neith
   await control(page, "Remove: Photo 1").click();
   await control(page, "Save dive").click();
   await expect.poll(() => divesOf(member)).toMatchObject([{ media: [] }]);
+});
+
+test("a full store keeps the form, a refused dive says why, and a failed read removes nothing", async ({
+  open,
+  server,
+}) => {
+  const member = await server.register();
+  const page = await open(member, "/dives");
+  await page.clock.setSystemTime(Date.now() + 7 * 24 * 3600_000);
+  await control(page, "Add dive").click();
+  await fillIn(page, { Place: "Next week", "Maximum depth": "9", Duration: "40" });
+  await page.evaluate(() => {
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`ballast${size}`, "x".repeat(size));
+      } catch {}
+    }
+  });
+  await control(page, "Save dive").click();
+  await expect(shown(page, "This device could not save that.")).toBeVisible();
+  await inspect(page, "dive-store-full");
+  await page.evaluate(() => localStorage.removeItem(`ballast${2 ** 22}`));
+  await control(page, "Save dive").click();
+
+  await control(page, "Review").click();
+  await expect(shown(page, "Date: This date is in the future.")).toBeVisible();
+  await inspect(page, "dive-refused");
+
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes(".dive.") && !window.readable) throw new Error("Unreadable.");
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await expect(shown(page, "Nothing has been deleted.")).toBeVisible();
+  await inspect(page, "dives-unreadable");
+  await page.evaluate(() => window.addEventListener("pointerdown", () => (window.readable = true)));
+  await control(page, "Try again").click();
+  await control(page, "Correct it").click();
+  await field(page, "Date").fill("2025-07-05");
+  await control(page, "Save dive").click();
+  await expect.poll(() => divesOf(member)).toMatchObject([{ locationName: "Next week" }]);
+});
+
+test("an unsynced dive survives a forced sign-out, unseen and unsent by the next account", async ({
+  open,
+  server,
+}) => {
+  const [diver, next] = await Promise.all([server.register(), server.register()]);
+  const page = await open(diver, "/dives/new");
+  await page.route("**/api/dives", (route) => route.abort());
+  await fillIn(page, { Place: "Secret reef", "Maximum depth": "9", Duration: "40" });
+  await control(page, "Save dive").click();
+  await expect(row(page, "Secret reef")).toContainText("Local");
+
+  async function switchTo(member) {
+    await server.query("delete from sign_ins");
+    await field(page, "Username or e-mail").fill(member.username);
+    await field(page, "Password").fill(PASSWORD);
+    await page.unroute("**/api/dives");
+    await control(page, "Sign in").click();
+    await control(page, "Dive Log").click();
+  }
+
+  await switchTo(next);
+  await expect(shown(page, "No dives yet – add your first")).toBeVisible();
+  expect(await server.query("select from dives")).toEqual([]);
+  await switchTo(diver);
+  await expect(row(page, "Secret reef")).toContainText("Synced");
+  expect(await server.query("select user_id from dives")).toEqual([{ user_id: diver.id }]);
 });

@@ -1,4 +1,5 @@
 import CatchHints from "@/dives/components/CatchHints";
+import FishMark from "@/dives/components/FishMark";
 import SideBySide from "@/dives/components/SideBySide";
 import SpeciesPicker from "@/dives/components/SpeciesPicker";
 import { readCatch, type DiveControl } from "@/dives/diveForm";
@@ -47,7 +48,7 @@ export default function CatchRows({ control }: { control: DiveControl }) {
         return (
           <View key={rowKey} role="group" aria-label={name} style={styles.card}>
             <Row
-              icon="fish"
+              leading={<FishMark species={species} />}
               title={name}
               detail={speciesNamed(species)?.latin}
               onPress={() => setPickingAt(place)}

@@ -21,7 +21,7 @@ type Props = {
 export default function ConflictChoice({ dive, theirs }: Props) {
   const { t } = useTranslation("dives");
   const words = useDiveWords();
-  const { keepMine, keepTheirs } = useDiveActions(dive.fields.id);
+  const { askToDelete, keepMine, keepTheirs } = useDiveActions(dive.fields.id);
   const mine = dive.deleted ? undefined : dive.fields;
 
   const inWords = (fields: DiveFields) => {
@@ -53,6 +53,9 @@ export default function ConflictChoice({ dive, theirs }: Props) {
       {sides.map(({ side, worded, keep, staysHere }) => (
         <Panel key={side} role="group" aria-label={t(`conflict.${side}`)}>
           <Text variant="strong">{t(`conflict.${side}`)}</Text>
+          {!(mine && theirs) && (
+            <Text color="muted">{t(worded ? "conflict.edited" : "conflict.deleted")}</Text>
+          )}
           {worded &&
             differing.map((name) => (
               <View key={name} style={styles.difference}>
@@ -67,8 +70,10 @@ export default function ConflictChoice({ dive, theirs }: Props) {
           <Button
             label={t(worded ? "conflict.keep" : "delete.action")}
             tone={worded ? "action" : "alarm"}
+            look={worded ? "filled" : "tinted"}
             size="small"
             onPress={async () => {
+              if (!worded && !(await askToDelete())) return;
               if ((await keep()) && !staysHere) goBack();
             }}
           />

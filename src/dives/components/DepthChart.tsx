@@ -1,5 +1,4 @@
 import { useDiveWords } from "@/dives/hooks/useDiveWords";
-import { depthScale, totalsOf } from "@/dives/statistics";
 import { useFormats } from "@/hooks/useFormats";
 import { FONTS } from "@/ui/fonts";
 import Sea from "@/ui/Sea";
@@ -7,6 +6,7 @@ import Text from "@/ui/Text";
 import { useColors } from "@/ui/theme";
 import { siteClock } from "@domain/dives/localTime";
 import type { DiveFields } from "@domain/dives/schemas";
+import { depthScale, totalsOf } from "@domain/dives/statistics";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

@@ -1,6 +1,6 @@
-import { depthScale } from "@/dives/statistics";
 import { FONTS } from "@/ui/fonts";
 import { useColors } from "@/ui/theme";
+import { depthScale } from "@domain/dives/statistics";
 import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 

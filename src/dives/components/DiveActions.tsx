@@ -1,7 +1,7 @@
 import { useDiveActions } from "@/dives/hooks/useDiveActions";
 import { useDive } from "@/dives/hooks/useDiveLog";
 import { useDiveWords } from "@/dives/hooks/useDiveWords";
-import { askFirst, offerActions } from "@/ui/dialogs";
+import { offerActions } from "@/ui/dialogs";
 import { goBack } from "@/ui/goBack";
 import IconButton from "@/ui/IconButton";
 import { toast } from "@/ui/toast";
@@ -12,23 +12,22 @@ export default function DiveActions({ id }: { id: string }) {
   const { t } = useTranslation(["dives", "ui"]);
   const dive = useDive(id);
   const words = useDiveWords();
-  const { remove } = useDiveActions(id);
+  const { askToDelete, remove } = useDiveActions(id);
   if (!dive) return null;
 
-  const askToDelete = async () => {
-    const agreed = await askFirst({
-      title: t("delete.question"),
-      text: t("delete.text"),
-      confirm: t("delete.action"),
-      tone: "alarm",
-    });
-    if (!agreed || !(await remove())) return;
+  const deleteDive = async () => {
+    if (!(await askToDelete()) || !(await remove())) return;
     goBack();
     toast(t("delete.done"));
   };
   const offerMore = () =>
     offerActions(words.place(dive.fields), [
-      { label: t("ui:delete"), icon: "delete", tone: "alarm", onPress: askToDelete },
+      {
+        label: t("detail.share"),
+        icon: "forum",
+        onPress: () => router.push({ pathname: "/topics/new", params: { diveId: id } }),
+      },
+      { label: t("ui:delete"), icon: "delete", tone: "alarm", onPress: deleteDive },
     ]);
 
   return (

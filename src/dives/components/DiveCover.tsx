@@ -1,3 +1,4 @@
+import FishMark from "@/dives/components/FishMark";
 import { shownMedia, type LoggedDive } from "@/dives/sync/loggedDive";
 import MediaThumb from "@/media/components/MediaThumb";
 import Icon from "@/ui/Icon";
@@ -9,10 +10,15 @@ const SIDE = 56;
 export default function DiveCover({ dive }: { dive: LoggedDive }) {
   const styles = useSheet();
   const [first] = shownMedia(dive);
+  const [caught] = dive.fields.catches;
   if (first) return <MediaThumb item={first} size={SIDE} />;
   return (
     <View style={styles.tile}>
-      <Icon name={dive.fields.catches.length > 0 ? "fish" : "waves"} color="action" size={26} />
+      {caught ? (
+        <FishMark species={caught.species} size={SIDE} />
+      ) : (
+        <Icon name="waves" color="action" size={28} />
+      )}
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import CatchHints from "@/dives/components/CatchHints";
 import ConflictChoice from "@/dives/components/ConflictChoice";
+import DiveFigures from "@/dives/components/DiveFigures";
 import DiveGallery from "@/dives/components/DiveGallery";
 import DiveHero from "@/dives/components/DiveHero";
+import FishMark from "@/dives/components/FishMark";
 import RefusalNotice from "@/dives/components/RefusalNotice";
 import { useDiveWords } from "@/dives/hooks/useDiveWords";
 import type { LoggedDive } from "@/dives/sync/loggedDive";
 import MapView from "@/map/components/MapView";
 import Body from "@/ui/Body";
-import FigureTiles from "@/ui/FigureTiles";
 import Row from "@/ui/Row";
 import Section from "@/ui/Section";
 import Text from "@/ui/Text";
@@ -15,8 +16,6 @@ import { inDegreesAndMinutes } from "@domain/coordinates";
 import { pinOf } from "@domain/dives/schemas";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-
-const TILES = ["durationMin", "descentCount", "waterTempC", "visibilityM", "longestDescentS"] as const;
 
 type Props = {
   dive: LoggedDive;
@@ -28,7 +27,6 @@ export default function DiveDetail({ dive, profile }: Props) {
   const { t } = useTranslation("dives");
   const words = useDiveWords();
   const { fields, conflict, refusal } = dive;
-  const figures = words.figures(fields);
   const pin = pinOf(fields);
 
   return (
@@ -36,19 +34,14 @@ export default function DiveDetail({ dive, profile }: Props) {
       {conflict && <ConflictChoice dive={dive} theirs={conflict.theirs?.fields} />}
       {refusal && <RefusalNotice diveId={fields.id} refusal={refusal} />}
       <DiveHero dive={dive} />
-      <FigureTiles
-        columns={2}
-        figures={TILES.map((name) => ({ label: t(`fields.${name}`), value: figures[name] })).filter(
-          ({ value }) => value,
-        )}
-      />
+      <DiveFigures fields={fields} />
       {profile}
       {fields.catches.length > 0 && (
         <Section title={t("fields.catches")} gap={6}>
           {fields.catches.map((caught) => (
             <Fragment key={caught.id}>
               <Row
-                icon="fish"
+                leading={<FishMark species={caught.species} />}
                 title={words.species(caught.species)}
                 detail={words.size(caught) || undefined}
                 value={<Text variant="heading">{`× ${caught.count}`}</Text>}

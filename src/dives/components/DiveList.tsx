@@ -42,7 +42,7 @@ export default function DiveList({ dives }: { dives: LoggedDive[] }) {
         tabIndex={0}
         sections={byMonth(matching)}
         keyExtractor={({ fields }) => fields.id}
-        renderItem={({ item }) => <DiveRow dive={item} />}
+        renderItem={({ item }) => <DiveRow dive={item} underMonth />}
         renderSectionHeader={({ section }) => (
           <View style={styles.month}>
             <Text role="heading" aria-level={2} variant="heading">

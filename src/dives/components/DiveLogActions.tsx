@@ -12,6 +12,7 @@ export default function DiveLogActions() {
         onPress={() => router.push("/dives/statistics")}
       />
       <IconButton icon="map" label={t("map.title")} onPress={() => router.push("/dives/map")} />
+      <IconButton icon="download" label={t("list.logbook")} onPress={() => router.push("/logbook")} />
     </>
   );
 }

@@ -9,11 +9,18 @@ import { siteClock, siteTime } from "@domain/dives/localTime";
 import { router } from "expo-router";
 import { Pressable, StyleSheet, View } from "react-native";
 
-export default function DiveRow({ dive }: { dive: LoggedDive }) {
+type Props = {
+  dive: LoggedDive;
+  /** It stands under a heading that names the year. */
+  underMonth?: boolean;
+};
+
+export default function DiveRow({ dive, underMonth }: Props) {
   const styles = useSheet();
   const formats = useFormats();
   const words = useDiveWords();
   const { id, date, durationMin, maxDepthM, catches } = dive.fields;
+  const day = (underMonth ? words.dayAndMonth : formats.day)(siteClock(date));
 
   return (
     <Pressable
@@ -31,9 +38,9 @@ export default function DiveRow({ dive }: { dive: LoggedDive }) {
         </View>
         <View style={styles.line}>
           <Text variant="small" color="muted" numberOfLines={1} style={styles.rest}>
-            {dotted(`${words.dayAndMonth(siteClock(date))}, ${siteTime(date)}`, formats.minutes(durationMin))}
+            {dotted(`${day}, ${siteTime(date)}`, formats.minutes(durationMin))}
           </Text>
-          <SyncMark dive={dive} />
+          <SyncMark dive={dive} quiet />
         </View>
         {catches.length > 0 && (
           <Text variant="small" numberOfLines={1}>

@@ -1,7 +1,7 @@
-import { totalsOf } from "@/dives/statistics";
 import { useFormats } from "@/hooks/useFormats";
 import FigureTiles from "@/ui/FigureTiles";
 import type { DiveFields } from "@domain/dives/schemas";
+import { totalsOf } from "@domain/dives/statistics";
 import { useTranslation } from "react-i18next";
 
 /** Three digits fit a tile of the smallest phone. */

@@ -1,9 +1,9 @@
-import { divesPerMonth } from "@/dives/statistics";
 import { useFormats } from "@/hooks/useFormats";
 import Panel from "@/ui/Panel";
 import Text from "@/ui/Text";
 import { themedSheet } from "@/ui/theme";
 import type { DiveFields } from "@domain/dives/schemas";
+import { divesPerMonth } from "@domain/dives/statistics";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 

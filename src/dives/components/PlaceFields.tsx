@@ -15,7 +15,11 @@ export default function PlaceFields({ control }: { control: DiveControl }) {
   const dives = useDives();
   const { value: typed, onChange: setName } = useController({ control, name: "locationName" }).field;
   const { value: lat, onChange: setLat } = useController({ control, name: "lat" }).field;
-  const { value: lng, onChange: setLng } = useController({ control, name: "lng" }).field;
+  const { value: lng, onChange: setLng } = useController({
+    control,
+    name: "lng",
+    rules: { deps: "locationName" },
+  }).field;
   const [taken, setTaken] = useState<Place>();
   const pin = pinOf({ lat, lng });
   const places = earlierPlaces(dives ?? [], typed).filter(({ locationName }) => locationName !== typed);

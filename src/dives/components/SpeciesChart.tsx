@@ -1,11 +1,11 @@
 import { useDiveWords } from "@/dives/hooks/useDiveWords";
-import { catchPerSpecies } from "@/dives/statistics";
 import { useFormats } from "@/hooks/useFormats";
 import Button from "@/ui/Button";
 import Panel from "@/ui/Panel";
 import Text from "@/ui/Text";
 import { themedSheet } from "@/ui/theme";
 import type { DiveFields } from "@domain/dives/schemas";
+import { catchPerSpecies } from "@domain/dives/statistics";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -1,8 +1,10 @@
+import FishMark from "@/dives/components/FishMark";
 import { useDives } from "@/dives/hooks/useDiveLog";
 import { dotted } from "@/dives/hooks/useDiveWords";
 import { recentSpecies } from "@/dives/recents";
 import { useLanguage } from "@/hooks/useLanguage";
 import Badge from "@/ui/Badge";
+import Icon from "@/ui/Icon";
 import Input from "@/ui/Input";
 import Row from "@/ui/Row";
 import Sheet from "@/ui/Sheet";
@@ -49,9 +51,11 @@ export default function SpeciesPicker({ onPick, onClose }: Props) {
               detail={
                 species && dotted(language === "tr" ? species.also?.join(", ") : species.tr, species.latin)
               }
-              icon={isAmong(recent, name) ? "history" : "fish"}
+              leading={<FishMark species={name} />}
               value={trait && <Badge label={t(trait)} tone={trait === "invasive" ? "muted" : "caution"} />}
-              controls={<View />}
+              controls={
+                <View>{isAmong(recent, name) && <Icon name="history" color="muted" size={20} />}</View>
+              }
               onPress={() => onPick(name)}
             />
           );

@@ -2,6 +2,7 @@ import { diveLogOf } from "@/dives/diveLog";
 import { requestSync } from "@/dives/hooks/useDiveSync";
 import type { LoggedDive } from "@/dives/sync/loggedDive";
 import { useMe } from "@/hooks/useMe";
+import { askFirst } from "@/ui/dialogs";
 import { toast } from "@/ui/toast";
 import { useTranslation } from "react-i18next";
 
@@ -21,6 +22,13 @@ export function useDiveActions(diveId: string) {
   };
 
   return {
+    askToDelete: () =>
+      askFirst({
+        title: t("delete.question"),
+        text: t("delete.text"),
+        confirm: t("delete.action"),
+        tone: "alarm",
+      }),
     remove: action(log.remove),
     retry: action(log.retry),
     keepMine: action(log.keepMine),

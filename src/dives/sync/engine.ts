@@ -1,8 +1,9 @@
 import { ApiError } from "@/api/ApiError";
 import { isShown, syncStateOf, type LoggedDive } from "@/dives/sync/loggedDive";
-import { blocksAll, refusalIn, sendEdit, sendMedia, takeChanges, type SyncLink } from "@/dives/sync/requests";
+import { blocksAll, sendEdit, sendMedia, takeChanges, type SyncLink } from "@/dives/sync/requests";
 import { DiveShelf, type KeyValueStorage } from "@/dives/sync/shelf";
 import * as transitions from "@/dives/sync/transitions";
+import { createUploader, type UploadFile } from "@/dives/sync/uploads";
 import type { PickedMedia } from "@/media/items";
 import { proxy, ref } from "valtio";
 
@@ -11,7 +12,7 @@ export interface DiveLogParts {
   keyPrefix: string;
   call: SyncLink["call"];
   newId(): string;
-  uploadFile(file: PickedMedia): Promise<{ id: string }>;
+  uploadFile: UploadFile;
   forgetFile(file: PickedMedia): void;
   onServerChanged(): void;
 }
@@ -56,8 +57,7 @@ const newestFirst = ({ fields: one }: LoggedDive, { fields: other }: LoggedDive)
 /** One account's dive log on one device. Every change is stored first; `sync` and `uploadFiles` send it. */
 export function createDiveLog(parts: DiveLogParts) {
   const state = proxy<DiveLogState>({ dives: null, unsyncedCount: 0 });
-  // A file may be uploaded while an open editor still knows it by its own id.
-  const mediaIdByFile = new Map<string, string>();
+  let isCutOff = false;
   let loading: Promise<void> | undefined;
 
   const shelf = new DiveShelf(parts.storage, parts.keyPrefix, (before, after) => {
@@ -86,26 +86,23 @@ export function createDiveLog(parts: DiveLogParts) {
     }));
   }
 
-  const exchange = oneRunAtATime(() =>
-    runEach([
+  const exchange = oneRunAtATime(async () => {
+    isCutOff = false;
+    await runEach([
       ...unsynced().flatMap(({ fields: { id } }) => [() => sendEdit(link, id), () => sendMedia(link, id)]),
       async () => {
         if (await takeChanges(link)) parts.onServerChanged();
       },
-    ]),
-  );
+    ]).catch((error: unknown) => {
+      isCutOff = blocksAll(error);
+      throw error;
+    });
+  });
 
+  const uploader = createUploader(shelf, parts.uploadFile);
   async function uploadOne(diveId: string, file: PickedMedia): Promise<void> {
-    const dive = shelf.dives.get(diveId);
-    const waiting = dive?.waitingFiles?.find((each) => each.file.id === file.id);
-    if (!waiting || waiting.mediaId || waiting.refusal || dive?.editId || dive?.conflict) return;
-    const outcome = await parts.uploadFile(file).then(
-      ({ id }) => ({ mediaId: id }),
-      (error: unknown) => ({ refusal: refusalIn(error) }),
-    );
-    if ("mediaId" in outcome) mediaIdByFile.set(file.id, outcome.mediaId);
-    await shelf.update(diveId, (stored) => transitions.withWaitingFile(stored, { file, ...outcome }));
-    await exchange();
+    // With no connection a video would be compressed for nothing.
+    if (!isCutOff && (await uploader.upload(diveId, file))) await exchange();
   }
 
   return {
@@ -122,7 +119,7 @@ export function createDiveLog(parts: DiveLogParts) {
     ),
 
     async save({ removedIds = [], ...rest }: transitions.DiveEdit): Promise<void> {
-      const edit = { ...rest, removedIds: removedIds.flatMap((id) => [id, mediaIdByFile.get(id) ?? id]) };
+      const edit = { ...rest, removedIds: removedIds.flatMap(uploader.idsOf) };
       await open();
       await shelf.apply([[edit.fields.id, (stored) => transitions.afterEdit(stored, edit, parts.newId())]]);
     },
