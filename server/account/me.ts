@@ -1,7 +1,14 @@
-import { CONSENT_VERSIONS, type BloodType, type ConsentPurpose, type Me } from "@domain/account/member";
+import {
+  BLOOD_TYPES,
+  CONSENT_VERSIONS,
+  type BloodType,
+  type ConsentPurpose,
+  type Me,
+} from "@domain/account/member";
 import type { ProfileChange } from "@domain/account/schemas";
 import { presentCard, type CardRow } from "@server/account/cards";
-import type { Cipher, SealedColumn } from "@server/crypto/cipher";
+import type { SealedColumn } from "@server/crypto/cipher";
+import { openIfPossible } from "@server/crypto/openIfPossible";
 import { sql, type Db } from "@server/db/queries";
 import { Problem } from "@server/http/problem";
 import type { MemberContext } from "@server/http/route";
@@ -13,8 +20,9 @@ export const BLOOD_TYPE: SealedColumn = {
   boundTo: "user_id",
 };
 
-export function openBloodType(cipher: Cipher, memberId: string, sealed: string | null): BloodType | null {
-  return sealed === null ? null : (cipher.open(BLOOD_TYPE, memberId, sealed) as BloodType);
+export function openBloodType(services: Services, memberId: string, sealed: string | null): BloodType | null {
+  const opened = openIfPossible(services, BLOOD_TYPE, memberId, sealed);
+  return BLOOD_TYPES.find((known) => known === opened) ?? null;
 }
 
 type MeRow = Omit<Me, keyof CardRow | "avatarUrl" | "bloodType"> & {
@@ -22,7 +30,7 @@ type MeRow = Omit<Me, keyof CardRow | "avatarUrl" | "bloodType"> & {
   bloodTypeSealed: string | null;
 };
 
-export async function readMe(db: Db, { cipher, signer }: Services, memberId: string): Promise<Me> {
+export async function readMe(db: Db, services: Services, memberId: string): Promise<Me> {
   const { card, bloodTypeSealed, ...rest } = await db.one<MeRow>(sql`
     select member_card(u) as card, u.bio, u.points, u.leaving, u.created_at,
       a.email, a.email_confirmed_at is not null as email_confirmed, a.blood_type_sealed, a.invited_by,
@@ -34,9 +42,9 @@ export async function readMe(db: Db, { cipher, signer }: Services, memberId: str
     from users u join accounts a on a.user_id = u.id join ranks r on r.id = u.rank_id
     where u.id = ${memberId}`);
   return {
-    ...presentCard(signer, card),
+    ...presentCard(services.signer, card),
     ...rest,
-    bloodType: openBloodType(cipher, memberId, bloodTypeSealed),
+    bloodType: openBloodType(services, memberId, bloodTypeSealed),
   };
 }
 

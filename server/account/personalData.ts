@@ -9,9 +9,9 @@ const profile: ExportSection<{ id: string; bloodTypeSealed: string | null }> = {
       a.suspension_reason, a.consent_at, a.last_seen_at, u.created_at
     from users u join accounts a on a.user_id = u.id join ranks r on r.id = u.rank_id
     where u.id = ${memberId}`,
-  present: ({ bloodTypeSealed, ...row }, { cipher }) => ({
+  present: ({ bloodTypeSealed, ...row }, services) => ({
     ...row,
-    bloodType: openBloodType(cipher, row.id, bloodTypeSealed),
+    bloodType: openBloodType(services, row.id, bloodTypeSealed),
   }),
 };
 

@@ -35,7 +35,7 @@ create table dive_sessions (
   constraint session_too_long check (end_at <= start_at + interval '12 hours')
 );
 create unique index session_open on dive_sessions (user_id) where ended_at is null;
-create index on dive_sessions (user_id, created_at, id);
+create index on dive_sessions (user_id, created_at);
 create index on dive_sessions (due_at) where due_at is not null;
 create index on dive_sessions (alerted_at) where state = 'alerted';
 create index on dive_sessions (resolved_by) where resolved_by is not null;

@@ -51,7 +51,10 @@ export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[
     select d.id as delivery_id, d.kind, d.channel, d.urgent, d.subject_id, d.attempts, d.user_id,
       extract(epoch from now() - d.created_at) as age_s, u.username, u.leaving,
       a.email, a.email_confirmed_at is not null as email_confirmed, a.language, a.muted_pushes
-    from claimed d join users u on u.id = d.user_id join accounts a on a.user_id = d.user_id
+    from claimed d,
+      -- The limits keep each a lookup by key, also in a plan that was made when there were few members.
+      lateral (select * from users where id = d.user_id limit 1) u,
+      lateral (select * from accounts where user_id = d.user_id limit 1) a
     order by d.user_id, d.seq`);
 }
 

@@ -1,12 +1,12 @@
-import { BLOOD_TYPES } from "@domain/account/member";
 import type { AlertResponse } from "@domain/safety/api";
 import type { DiveAlert, PhoneFix } from "@domain/safety/session";
-import { BLOOD_TYPE } from "@server/account/me";
+import { openBloodType } from "@server/account/me";
+import { openIfPossible } from "@server/crypto/openIfPossible";
 import { sql } from "@server/db/queries";
 import { Problem } from "@server/http/problem";
 import type { GuestContext, MemberContext } from "@server/http/route";
 import { readRescueDetails } from "@server/safety/rescueDetails";
-import { openIfPossible, SESSION_NOTE } from "@server/safety/sealed";
+import { SESSION_NOTE } from "@server/safety/sealed";
 import { watchedSessions } from "@server/safety/sessionViews";
 
 /** More pings than the longest session sends. */
@@ -24,13 +24,12 @@ export async function readAlert(context: GuestContext, sessionId: string): Promi
   const sealed = await db.one<{ note: string | null; bloodType: string | null }>(sql`
     select (select note_sealed from session_notes where session_id = ${sessionId}) as note,
       alert_blood_type(${sessionId}) as blood_type`);
-  const bloodType = openIfPossible(services, BLOOD_TYPE, session.userId, sealed.bloodType);
   return {
     ...session,
     lastFix: newestFirst[0] ?? null,
     track: newestFirst.reverse(),
     note: openIfPossible(services, SESSION_NOTE, sessionId, sealed.note),
-    bloodType: BLOOD_TYPES.find((known) => known === bloodType) ?? null,
+    bloodType: openBloodType(services, session.userId, sealed.bloodType),
     // The details belong to the diver, so the policy would show them here during an alert on another session.
     rescue: session.state === "alerted" ? await readRescueDetails(context, session.userId) : null,
   };

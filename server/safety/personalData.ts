@@ -1,8 +1,9 @@
+import { openIfPossible } from "@server/crypto/openIfPossible";
 import { sql } from "@server/db/queries";
 import type { ExportSection, PersonalData } from "@server/personalData";
 import { diversRelyingOn } from "@server/safety/contacts";
 import { openRescueDetails, rescueRowOf, type RescueRow } from "@server/safety/rescueDetails";
-import { openIfPossible, SESSION_NOTE } from "@server/safety/sealed";
+import { SESSION_NOTE } from "@server/safety/sealed";
 import { refuseWhileDiving } from "@server/safety/timer";
 
 export const oldPings = sql`

@@ -1,7 +1,8 @@
 import type { RescueDetails } from "@domain/safety/schemas";
+import { openIfPossible } from "@server/crypto/openIfPossible";
 import { sql } from "@server/db/queries";
 import type { GuestContext, MemberContext } from "@server/http/route";
-import { openIfPossible, RESCUE_DETAILS } from "@server/safety/sealed";
+import { RESCUE_DETAILS } from "@server/safety/sealed";
 import type { Services } from "@server/services";
 
 export interface RescueRow {

@@ -3,12 +3,13 @@ import type { SafetyStatus } from "@domain/safety/api";
 import type { DiveSession, SessionContact, WatchedSession } from "@domain/safety/session";
 import { instant, uuid, z } from "@domain/schema";
 import { presentCard, type CardRow } from "@server/account/cards";
+import { openIfPossible } from "@server/crypto/openIfPossible";
 import { empty, sql, type Sql } from "@server/db/queries";
 import { pageOf, readCursor } from "@server/http/cursor";
 import { Problem } from "@server/http/problem";
 import type { GuestContext, MemberContext } from "@server/http/route";
 import { listUnansweredTests } from "@server/safety/contacts";
-import { openIfPossible, SESSION_NOTE } from "@server/safety/sealed";
+import { SESSION_NOTE } from "@server/safety/sealed";
 
 const PAGE_SIZE = 20;
 const pageKey = z.tuple([instant, uuid]);

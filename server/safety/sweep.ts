@@ -19,15 +19,17 @@ const advanceDueSessions = sql`
     select id from dive_sessions where due_at < now() order by due_at limit ${BATCH_SIZE} for no key update skip locked
   ))`;
 
+const nextRepeat = sql`date_bin('5 minutes', now(), alerted_at) + interval '5 minutes'`;
+
 const repeatUnopenedAlerts = sql`
-  with due as (
-    select session_id, contact_id, date_bin('5 minutes', now(), alerted_at) + interval '5 minutes' as next_at
-    from session_contacts where repeat_at < now() and opened_at is null
-    order by repeat_at limit ${BATCH_SIZE} for no key update skip locked
-  ), repeated as (
-    update session_contacts c set repeat_at = case when next_at <= alerted_at + interval '1 hour' then next_at end
-    from due where (c.session_id, c.contact_id) = (due.session_id, due.contact_id)
-    returning c.session_id, c.contact_id
+  with repeated as (
+    update session_contacts
+    set repeat_at = case when ${nextRepeat} <= alerted_at + interval '1 hour' then ${nextRepeat} end
+    where ctid = any(array(
+      select ctid from session_contacts where repeat_at < now() and opened_at is null
+      order by repeat_at limit ${BATCH_SIZE} for no key update skip locked
+    ))
+    returning session_id, contact_id
   )
   select queue_urgent_notice('safety.alert', '{push}', array[contact_id], session_id) from repeated`;
 

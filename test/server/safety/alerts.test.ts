@@ -130,6 +130,7 @@ test("sealed values that cannot be opened stop neither the alert nor the diver",
   await goOverdue(server, id);
   await expect.poll(() => pushesOfKind(server, contact, "alert")).toHaveLength(1);
   expect(await contact.get(`/alerts/${id}`)).toMatchObject({ ...PIN, ...NO_DETAILS });
+  await server.guest.post("/auth/refresh", { refreshToken: diver.refreshToken });
   expect((await diver.post(`${path}/surface`)).state).toBe("resolved");
   server.services.log.level = "error";
 });

@@ -1,5 +1,6 @@
 import { befriend } from "@dev/samples/friends";
 import {
+  confirmAddress,
   divePlan,
   diverWithContacts,
   goOverdue,
@@ -56,7 +57,7 @@ test("the diver sees how a contact can be reached, but not their address", async
     { reachedByPush: false, emailConfirmed: false, lastSeenAt: expect.any(String) },
   ]);
   await contact.post("/push-tokens", { token: "device-1", platform: "ios" });
-  await server.query("update accounts set email_confirmed_at = now() where user_id = $1", [contact.id]);
+  await confirmAddress(server, contact);
   expect(await contactsOf(diver)).toMatchObject([{ reachedByPush: true, emailConfirmed: true }]);
   expect(JSON.stringify(await contactsOf(diver))).not.toMatch(/@|device-1/);
 });
