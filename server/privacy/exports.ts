@@ -14,6 +14,7 @@ import pLimit from "p-limit";
 const JSON_NAME = "nefes-export.json";
 /** A client that reads nothing for this long is cut off. */
 const STALL_MS = 120_000;
+const CLIENT_GONE = ["ERR_STREAM_PREMATURE_CLOSE", "ERR_STREAM_UNABLE_TO_PIPE"];
 
 /** Exports take turns at the database, so that any number of them use one connection. */
 const inTurn = pLimit(1);
@@ -28,9 +29,9 @@ function inSnapshot<Result>({ pools }: Services, read: (db: Db) => Promise<Resul
   );
 }
 
-function ignoring(code: string) {
+function ignoring(...codes: unknown[]) {
   return (error: NodeJS.ErrnoException) => {
-    if (error.code !== code) throw error;
+    if (!codes.includes(error.code)) throw error;
   };
 }
 
@@ -38,7 +39,7 @@ function ignoring(code: string) {
 function download(send: (spool: Spool, response: Response) => Promise<void>): RawAnswer {
   return new RawAnswer(async (response) => {
     response.setTimeout(STALL_MS);
-    await withSpool((spool) => send(spool, response)).catch(ignoring("ERR_STREAM_PREMATURE_CLOSE"));
+    await withSpool((spool) => send(spool, response)).catch(ignoring(...CLIENT_GONE));
   });
 }
 

@@ -50,9 +50,9 @@ export async function requestDeletion(
   { db, member, services }: MemberContext,
   erasePosts: boolean,
 ): Promise<DeletionRequest> {
-  // This lock waits for every insert that refers to the member, so that a dive which is starting now is seen.
+  // A plain `for update` would hold up an alert to this member.
   const { leaving } = await db.one<{ leaving: boolean }>(
-    sql`select leaving from users where id = ${member.id} for update`,
+    sql`select leaving from users where id = ${member.id} for no key update`,
   );
   if (!leaving) {
     for (const data of declaredData(services)) await data.onLeave?.(db, member.id, services);

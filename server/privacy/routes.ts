@@ -3,6 +3,7 @@ import { readMe } from "@server/account/me";
 import { requirePassword } from "@server/account/passwords";
 import { HOUR_S, MINUTE_S } from "@server/http/rateLimits";
 import { memberRoute, RawAnswer } from "@server/http/route";
+import { ADMINS } from "@server/moderation/staffRoute";
 import { changeEmail, changePassword } from "@server/privacy/credentials";
 import { eraseIfDue } from "@server/privacy/erasure";
 import { jsonExport, zipExport } from "@server/privacy/exports";
@@ -13,7 +14,7 @@ import * as requests from "@server/privacy/requests";
 const ASKS_FOR_PASSWORD = { asOwner: true, limits: [{ count: 10, perS: 15 * MINUTE_S }] };
 const EXPORT = { whileLeaving: true, limits: [{ count: 20, perS: HOUR_S }] };
 /** As the owner, since the policies hide a member whose deletion is pending from admins too. */
-const FOR_ADMINS = { role: "admin", asOwner: true } as const;
+const FOR_ADMINS = { ...ADMINS, asOwner: true };
 
 export const privacyRoutes = [
   memberRoute(

@@ -10,7 +10,7 @@ export const MAILS = {
       subject: "Nefes hesabın silinecek",
       text:
         `Merhaba ${name},\n\nHesabını silme isteğini aldık. Profilin gizlendi; verilerin ${day} tarihinde ` +
-        `kalıcı olarak silinecek.\n\nVazgeçtiysen ya da bunu sen istemediysen o günden önce giriş yap:\n${link}`,
+        `kalıcı olarak silinecek. Bir yönetici isteğini daha erken de işleyebilir.\n\nVazgeçtiysen ya da bunu sen istemediysen silinmeden önce giriş yap:\n${link}`,
     }),
     erased: {
       subject: "Nefes hesabın silindi",
@@ -30,8 +30,8 @@ export const MAILS = {
       subject: "Your Nefes account will be deleted",
       text:
         `Hello ${name},\n\nWe have your request to delete your account. Your profile is hidden, and your data ` +
-        `will be erased for good on ${day}.\n\nIf you change your mind, or did not ask for this, sign in ` +
-        `before that day:\n${link}`,
+        `will be erased for good on ${day}, or sooner if an admin processes the request.\n\nIf you change your mind, or did not ask for this, sign in ` +
+        `before then:\n${link}`,
     }),
     erased: {
       subject: "Your Nefes account has been deleted",

@@ -61,6 +61,7 @@ async function receiveFile(url: string, accessToken: string, wanted: WantedFile)
   if (!response.ok) return readAnswer(response.status, await line.waitFor(response.text()));
   const reader =
     response.headers.get("Content-Type")?.startsWith(wanted.mimeType) && response.body?.getReader();
+  setOnline(Boolean(reader));
   if (!reader) throw new ApiError("offline");
 
   const count = progressCounter(response, wanted.onProgress);

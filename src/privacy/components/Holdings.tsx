@@ -14,13 +14,16 @@ export default function Holdings({ counts, mediaBytes }: PrivacyOverview) {
 
   const remarks: Partial<Record<Holding["kind"], string | false>> = {
     account: t("overview.joined", { day: formats.fullDay(me.createdAt) }),
-    health: t(me.bloodType ? "overview.stored" : "overview.notStored"),
+    health: me.bloodType !== null && t("overview.stored"),
     media: mediaBytes > 0 && `${formats.number(Math.ceil(mediaBytes / 100_000) / 10)} MB`,
   };
-  const amountOf = ({ kind, sections }: Holding) =>
-    [...sections.map((section) => t(`counts.${section}`, { count: counts[section] ?? 0 })), remarks[kind]]
-      .filter(Boolean)
-      .join(" · ");
+
+  function amountOf({ kind, sections }: Holding): string {
+    const amounts = sections.map(
+      (section) => counts[section] && t(`counts.${section}`, { count: counts[section] }),
+    );
+    return [...amounts, remarks[kind]].filter(Boolean).join(" · ") || t("overview.notStored");
+  }
 
   return (
     <Section title={t("overview.holdings")}>

@@ -41,7 +41,7 @@ test("the JSON has a format version and every field of a dive and its catches", 
   });
 });
 
-test.each([249, 250, 251, 1000])("a section of %i records is whole, and counted alike", async (count) => {
+test.each([249, 250, 251, 20_000])("a section of %i records is whole, and counted alike", async (count) => {
   const member = await server.register();
   await server.query(
     `insert into point_events (user_id, reason, source_id, delta, standing)
