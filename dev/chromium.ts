@@ -8,5 +8,8 @@ export function chromiumOptions() {
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
-  return { executablePath, args: ["--disable-quic", "--use-fake-device-for-media-stream"] };
+  return {
+    executablePath,
+    args: ["--disable-quic", "--font-render-hinting=none", "--use-fake-device-for-media-stream"],
+  };
 }

@@ -37,7 +37,11 @@ export default function Row({ title, detail, icon, tone, leading, value, control
     <>
       {icon ? <RoundIcon name={icon} tone={tone} /> : leading}
       <View style={styles.words}>
-        <Text variant="strong" color={tone === "alarm" ? "alarm" : "ink"} numberOfLines={2}>
+        <Text
+          variant="strong"
+          color={tone === "alarm" ? "alarm" : "ink"}
+          numberOfLines={title.includes(" ") ? 2 : 1}
+        >
           {title}
         </Text>
         {quiet(detail)}

@@ -1,6 +1,6 @@
 import Icon from "@/ui/Icon";
 import Text from "@/ui/Text";
-import { FLOATING_SHADOW, GUTTER, themedSheet } from "@/ui/theme";
+import { COLUMN, FLOATING_SHADOW, GUTTER, themedSheet } from "@/ui/theme";
 import { toastState } from "@/ui/toast";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,7 +27,7 @@ export default function ToastHost() {
 const useSheet = themedSheet((colors) => ({
   lane: { position: "absolute", left: GUTTER, right: GUTTER, alignItems: "center", pointerEvents: "none" },
   toast: {
-    maxWidth: "100%",
+    ...COLUMN,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,

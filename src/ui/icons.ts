@@ -65,7 +65,6 @@ export const SYMBOLS = {
   depth: ["arrow.down.to.line", "vertical_align_bottom"],
   waves: ["water.waves", "waves"],
   temperature: ["thermometer.medium", "device_thermostat"],
-  fish: ["fish", "set_meal"],
   chart: ["chart.bar", "bar_chart"],
   blood: ["drop", "bloodtype"],
   note: ["note.text", "notes"],
@@ -101,4 +100,5 @@ export const SYMBOLS = {
   swimmer: ["figure.open.water.swim", "pool"],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
-export type IconName = keyof typeof SYMBOLS;
+/** Material Symbols has no fish, so `Icon` draws that one itself. */
+export type IconName = keyof typeof SYMBOLS | "fish";

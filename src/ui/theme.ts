@@ -50,7 +50,7 @@ const dark: Colors = {
   safeTint: "#122E21",
   cautionTint: "#33260F",
   alarmTint: "#3A1B19",
-  mutedTint: "#22303B",
+  mutedTint: "#293845",
   scrim: "rgba(0, 0, 0, 0.7)",
 };
 
