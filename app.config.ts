@@ -11,6 +11,9 @@ if (isRelease && !serverUrl?.startsWith("https://")) {
   throw new Error("A release build needs PUBLIC_URL, the server's https address.");
 }
 
+// A topic's link opens in the app once the host vouches for it (docs/release.md).
+const linkHosts = serverUrl ? [new URL(serverUrl).hostname] : [];
+
 const DEEP_SEA = "#06283D";
 const reasons = english.ios;
 
@@ -25,6 +28,7 @@ export default {
   locales: { en: "./assets/permissions/en.json", tr: "./assets/permissions/tr.json" },
   ios: {
     bundleIdentifier: appId,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -34,6 +38,12 @@ export default {
   android: {
     package: appId,
     allowBackup: false,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/topics/" }],
+    })),
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
@@ -49,6 +59,7 @@ export default {
     "expo-image",
     "expo-video",
     "@react-native-community/datetimepicker",
+    ["expo-dev-client", { addGeneratedScheme: !isRelease }],
     ["expo-localization", { supportedLocales: ["tr", "en"] }],
     [
       "expo-splash-screen",
