@@ -30,6 +30,5 @@ export const keepPresence: SocketWork = async (hub, services) => {
     }
   }
 
-  const stop = startJobs([{ name: "presence", everyMs: 1000, run: store }], services);
-  return () => stop().then(store);
+  return startJobs([{ name: "presence", everyMs: 1000, run: store, finish: store }], services);
 };

@@ -1,5 +1,6 @@
 import type { LiveEvent } from "@domain/events";
 import { SOCKET_PROTOCOL } from "@domain/socket";
+import { httpsGuard } from "@server/http/https";
 import { Problem, toProblem } from "@server/http/problem";
 import { bearerOfUpgrade, refuseUpgrade, standingSignIns } from "@server/realtime/handshake";
 import { Hub } from "@server/realtime/hub";
@@ -51,6 +52,7 @@ export async function serveSockets(server: Server, services: Services): Promise<
   const { features, settings, log } = services;
   const sockets = new WebSocketServer(SOCKET_OPTIONS);
   const hub = new Hub();
+  const requireHttps = httpsGuard(settings);
   await followBus(hub, services);
   const stops = await Promise.all(
     features.flatMap((feature) => feature.socketWork ?? []).map((start) => start(hub, services)),
@@ -59,6 +61,7 @@ export async function serveSockets(server: Server, services: Services): Promise<
   server.on("upgrade", async (request, connection, head) => {
     connection.on("error", () => connection.destroy());
     try {
+      requireHttps(request);
       const bearer = await bearerOfUpgrade(request, services);
       const most = MOST_SOCKETS_PER_MEMBER * settings.rateLimitFactor;
       if (hub.peersOf(bearer.memberId).length >= most) throw new Problem("rate_limited");

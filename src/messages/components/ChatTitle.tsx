@@ -6,7 +6,7 @@ import Avatar from "@/ui/Avatar";
 import Text from "@/ui/Text";
 import { PRESSED, TAP_SIZE, themedSheet } from "@/ui/theme";
 import type { Conversation } from "@domain/messages/api";
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -56,7 +56,7 @@ export default function ChatTitle({ conversation }: { conversation: Conversation
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/members/${partner.id}` as Href)}
+      onPress={() => router.push(`/members/${partner.id}`)}
       style={({ pressed }) => [styles.title, pressed && PRESSED]}
     >
       {content}

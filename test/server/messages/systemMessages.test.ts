@@ -40,3 +40,14 @@ test("nothing that a member sends becomes a card", async () => {
   await say(one, JSON.stringify(card), { system: card, senderId: null });
   expect((await other.get(path)).items).toMatchObject([{ system: null, senderId: one.id }]);
 });
+
+test("a long catch-up comes in pages that join without a gap", async () => {
+  const member = await server.register();
+  const cards = Array.from({ length: 520 }, () => cardFor(member));
+  await postCards(server, ...cards);
+  const path = `/conversations/${member.id}/messages`;
+  const first = await member.get(`${path}?after=0`);
+  const second = await member.get(`${path}?cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(cards.map(({ id }) => id));
+  expect(second.nextCursor).toBeNull();
+});
