@@ -7,14 +7,22 @@ import type { IconName } from "@/ui/icons";
 export const HOLDINGS = [
   { kind: "account", icon: "person", sections: [] },
   { kind: "health", icon: "blood", sections: [] },
-  { kind: "safety", icon: "timer", sections: ["diveSessions", "locationPings"] },
-  { kind: "dives", icon: "log", sections: ["dives"] },
-  { kind: "forum", icon: "forum", sections: ["topics", "posts", "likes"] },
-  { kind: "messages", icon: "chat", sections: ["messagesSent", "systemMessages"] },
+  {
+    kind: "safety",
+    icon: "timer",
+    sections: ["diveSessions", "locationPings", "emergencyContacts", "watchedSessions", "rescueDetails"],
+  },
+  { kind: "dives", icon: "log", sections: ["dives", "importedDives", "deletedDives"] },
+  { kind: "forum", icon: "forum", sections: ["topics", "posts", "likes", "readTopics"] },
+  { kind: "messages", icon: "chat", sections: ["conversations", "messagesSent", "systemMessages"] },
   { kind: "media", icon: "photo", sections: ["media"] },
-  { kind: "community", icon: "people", sections: ["friends", "pointEvents"] },
-  { kind: "support", icon: "help", sections: ["supportTickets", "reports"] },
-  { kind: "devices", icon: "device", sections: ["signIns", "notifications"] },
+  {
+    kind: "community",
+    icon: "people",
+    sections: ["friends", "blockedMembers", "pointEvents", "invitations"],
+  },
+  { kind: "support", icon: "help", sections: ["supportTickets", "reports", "upheldReports", "staffActions"] },
+  { kind: "devices", icon: "device", sections: ["signIns", "devices", "notifications"] },
 ] as const satisfies { kind: string; icon: IconName; sections: string[] }[];
 
 export type Holding = (typeof HOLDINGS)[number];

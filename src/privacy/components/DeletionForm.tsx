@@ -10,7 +10,6 @@ import Callout from "@/ui/Callout";
 import CheckRow from "@/ui/CheckRow";
 import { askFirst } from "@/ui/dialogs";
 import Failure from "@/ui/Failure";
-import Footer from "@/ui/Footer";
 import TextField from "@/ui/TextField";
 import { CANCEL_DAYS, deletionWish, type DeletionWish } from "@domain/privacy/schemas";
 import { router } from "expo-router";
@@ -45,53 +44,38 @@ export default function DeletionForm() {
   });
 
   return (
-    <>
-      <Body>
-        {diving && (
-          <Callout tone="caution" icon="timer" title={t("diving.title")} text={t("diving.text")}>
-            <Button
-              label={t("diving.action")}
-              tone="caution"
-              size="small"
-              onPress={() => router.dismissTo("/safe-dive")}
-            />
-          </Callout>
-        )}
-        <DeletionEffects />
-        <Callout icon="download" title={t("exportFirst.title")} text={t("exportFirst.text")}>
+    <Body>
+      {diving && (
+        <Callout tone="caution" icon="timer" title={t("diving.title")} text={t("diving.text")}>
           <Button
-            label={t("exportFirst.action")}
+            label={t("diving.action")}
+            tone="caution"
             size="small"
-            onPress={() => router.push("/privacy/export")}
+            onPress={() => router.dismissTo("/safe-dive")}
           />
         </Callout>
-        <Controller
-          control={control}
-          name="erasePosts"
-          render={({ field }) => (
-            <CheckRow label={t("erasePosts")} value={Boolean(field.value)} onChange={field.onChange} />
-          )}
-        />
-        <TextField
-          control={control}
-          name="password"
-          kind="password"
-          label={t("password")}
-          returnKeyType="go"
-          onSubmitEditing={submit}
-        />
-      </Body>
-      <Footer>
-        <Failure error={failure} />
-        <Button
-          label={t("submit")}
-          icon="delete"
-          tone="alarm"
-          disabled={diving}
-          busy={busy}
-          onPress={submit}
-        />
-      </Footer>
-    </>
+      )}
+      <DeletionEffects />
+      <Callout icon="download" title={t("exportFirst.title")} text={t("exportFirst.text")}>
+        <Button label={t("exportFirst.action")} size="small" onPress={() => router.push("/privacy/export")} />
+      </Callout>
+      <Controller
+        control={control}
+        name="erasePosts"
+        render={({ field }) => (
+          <CheckRow label={t("erasePosts")} value={Boolean(field.value)} onChange={field.onChange} />
+        )}
+      />
+      <TextField
+        control={control}
+        name="password"
+        kind="password"
+        label={t("password")}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Failure error={failure} />
+      <Button label={t("submit")} icon="delete" tone="alarm" disabled={diving} busy={busy} onPress={submit} />
+    </Body>
   );
 }

@@ -115,8 +115,12 @@ test("no foreign key can block an erasure", async () => {
   expect(blocking).toEqual([]);
 });
 
-test("each section has a name of its own, and the Privacy screen counts only sections that exist", () => {
-  const sectionNames = sections.map(([name]) => name);
-  expect(sectionNames).toEqual([...new Set(sectionNames)]);
-  expect(sectionNames).toEqual(expect.arrayContaining(HOLDINGS.flatMap((holding) => holding.sections)));
+test("each section has a name of its own, and a place on the Privacy screen", () => {
+  const shown = new Set([
+    "profile",
+    "consents",
+    "deletionRequests",
+    ...HOLDINGS.flatMap((holding) => holding.sections),
+  ]);
+  expect(sections.map(([name]) => name).sort()).toEqual([...shown].sort());
 });
