@@ -1,7 +1,7 @@
 import type { DiveFields } from "@domain/dives/schemas";
 import { endpoint, type List } from "@domain/endpoint";
 import { HOME_TIME_ZONE, LANGUAGES } from "@domain/language";
-import type { DepthSample } from "@domain/logbook/descents";
+import type { DiveProfile } from "@domain/logbook/profile";
 import { MB } from "@domain/media/limits";
 import { byId, text, z } from "@domain/schema";
 
@@ -50,7 +50,7 @@ export const logbookApi = {
       timeZone: text(1, 60).refine(isTimeZone, "invalid").default(HOME_TIME_ZONE),
     }),
   }).answers<ImportReport>(),
-  profile: endpoint("GET", "/dives/:id/profile", { params: byId }).answers<{ samples: DepthSample[] }>(),
+  profile: endpoint("GET", "/dives/:id/profile", { params: byId }).answers<DiveProfile>(),
   /** A CSV file for a spreadsheet program in this language, by default the member's. */
   export: endpoint("GET", "/logbook/export", {
     query: z.object({ language: z.enum(LANGUAGES).optional() }),

@@ -1,10 +1,10 @@
 import type { DiveFields } from "@domain/dives/schemas";
 import type { ErrorCode } from "@domain/errors";
 import type { ImportProblem, RefusalDetails } from "@domain/logbook/api";
-import type { DepthSample } from "@domain/logbook/descents";
+import type { DiveProfile } from "@domain/logbook/profile";
 import { Problem } from "@server/http/problem";
 
-export type FoundDive = DiveFields & { profile?: DepthSample[] };
+export type FoundDive = DiveFields & { profile?: DiveProfile };
 
 /** What a reader finds in a file. */
 export interface Findings {

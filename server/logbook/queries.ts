@@ -1,6 +1,6 @@
 import type { DiveFields } from "@domain/dives/schemas";
 import type { Language } from "@domain/language";
-import type { DepthSample } from "@domain/logbook/descents";
+import type { DiveProfile } from "@domain/logbook/profile";
 import { sql, type Db } from "@server/db/queries";
 import { DIVE_FIELDS } from "@server/dives/queries";
 
@@ -16,16 +16,17 @@ export function knownDives(db: Db): Promise<KnownDive[]> {
 
 export async function storeSources(
   db: Db,
-  sources: { id: string; fingerprint: string; profile?: DepthSample[] }[],
+  sources: { id: string; fingerprint: string; profile?: DiveProfile }[],
 ): Promise<void> {
   await db.run(sql`
     insert into dive_sources (dive_id, fingerprint, depth_profile)
     select * from json_to_recordset(${JSON.stringify(sources)}) as given (id uuid, fingerprint text, profile json)`);
 }
 
-export function readDepthProfile(db: Db, diveId: string): Promise<{ samples: DepthSample[] }> {
+export function readDepthProfile(db: Db, diveId: string): Promise<DiveProfile> {
   return db.one(sql`
-    select depth_profile as samples from dive_sources where dive_id = ${diveId} and depth_profile is not null`);
+    select depth_profile -> 'samples' as samples, depth_profile -> 'descents' as descents
+    from dive_sources where dive_id = ${diveId} and depth_profile is not null`);
 }
 
 export function wholeLog(db: Db): Promise<DiveFields[]> {

@@ -3,6 +3,8 @@ import {
   Conversion,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -12,6 +14,9 @@ import {
   WebMOutputFormat,
 } from "mediabunny";
 import { open } from "node:fs/promises";
+
+// Its warnings about odd files would break into the server's structured log.
+Logging.level = LogLevel.Silent;
 
 /** @typedef {{ contentType: string, width: number, height: number, durationS: number }} VideoFacts */
 

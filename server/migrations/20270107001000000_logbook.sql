@@ -3,7 +3,7 @@ create table dive_sources (
   dive_id uuid primary key references dives on delete cascade,
   -- Of the dive as the file had it, so that the file is still recognised after the member edits the entry.
   fingerprint text not null,
-  -- From a watch: [[seconds since the start, metres], ...].
+  -- From a watch: the DiveProfile of domain/logbook/profile.ts.
   depth_profile json
 );
 

@@ -28,6 +28,8 @@ async function sendFile(file: DocumentPickerAsset, { preview, ...options }: Send
 export async function sendFiles(files: DocumentPickerAsset[], sending: Sending): Promise<FileOutcome[]> {
   const outcomes: FileOutcome[] = [];
   for (const [sent, file] of files.entries()) {
+    if (sending.signal.aborted) break;
+    sending.onProgress(sent);
     try {
       const previousError = outcomes.at(-1)?.error;
       if (failedWith(previousError, "offline", "timeout")) throw previousError;

@@ -5,13 +5,17 @@ import { CATCH_COLUMNS, COLUMNS, DIVE_COLUMNS, namesIn } from "@server/logbook/c
 import { guardText } from "@server/logbook/csv/formulas";
 import { stringify } from "csv-stringify";
 import { Readable } from "node:stream";
+import { setImmediate as letOthersRun } from "node:timers/promises";
+
+const DIVES_AT_A_TIME = 100;
 
 const { time: _writtenWithDate, notes, entry, ...leading } = DIVE_COLUMNS;
 const WRITTEN = namesIn({ ...leading, ...CATCH_COLUMNS, notes, entry });
 
 /** One row per catch. The offset stands apart, or a spreadsheet program would take the date for text. */
-function* rowsOf(dives: DiveFields[]) {
+async function* rowsOf(dives: DiveFields[]) {
   for (const [index, dive] of dives.entries()) {
+    if (index % DIVES_AT_A_TIME === 0) await letOthersRun();
     const [day, clock, offset = ""] = dive.date.split(/T|Z|(?=[+-]\d\d:\d\d$)/);
     const row = { ...dive, date: `${day} ${clock}`, offset: `UTC${offset}`, entry: index + 1 };
     yield* dive.catches.length > 0 ? dive.catches.map((caught) => ({ ...row, ...caught })) : [row];

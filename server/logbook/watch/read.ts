@@ -1,9 +1,9 @@
 import { tzOffset } from "@date-fns/tz";
 import { diveFields } from "@domain/dives/schemas";
-import { descentsOf, SURFACE_M, type DepthSample } from "@domain/logbook/descents";
 import { FileRefusal, roundTo, type FoundDive } from "@server/logbook/findings";
 import { writeOffset } from "@server/logbook/offset";
 import type decodeFit from "@server/logbook/watch/fit.worker";
+import { profileOf } from "@server/logbook/watch/profile";
 import { runInWorker } from "@server/media/workers";
 import { randomUUID } from "node:crypto";
 
@@ -29,18 +29,6 @@ function localStart(startS: number, { offsetS }: Recording, timeZone: string): s
   return new Date((startS + offsetMin * 60) * 1000).toISOString().slice(0, 19) + writeOffset(offsetMin);
 }
 
-/** The watch's own count and times where it states them. */
-function descentLengths({ summaries }: Recording, samples: DepthSample[]): (number | undefined)[] {
-  const stated = summaries.filter(({ isOfOneDescent }) => isOfOneDescent).map(({ lengthS }) => lengthS);
-  return stated.length > 0 ? stated : descentsOf(samples).map(({ startS, endS }) => endS - startS);
-}
-
-/** Keeps only the two ends of each rest at the surface. */
-function withoutRests(samples: DepthSample[]): DepthSample[] {
-  const isResting = (index: number) => (samples[index]?.[1] ?? Infinity) < SURFACE_M;
-  return samples.filter((_, index) => ![index - 1, index, index + 1].every(isResting));
-}
-
 function entryOf(recording: Recording, timeZone: string): FoundDive {
   const sessions = recording.sessions.filter(({ sport }) => WATER_SPORTS.includes(sport));
   const [first, last] = [sessions[0], sessions.at(-1)];
@@ -64,7 +52,9 @@ function entryOf(recording: Recording, timeZone: string): FoundDive {
   const maxDepthM = extreme(Math.max, depths, 1);
   if (!maxDepthM) throw new FileRefusal("import_no_depth");
 
-  const lengths = descentLengths(recording, samples);
+  const stated = recording.summaries.filter(({ isOfOneDescent }) => isOfOneDescent);
+  const profile = profileOf(samples, stated);
+  const lengths = (stated.length > 0 ? stated : profile.descents).map((descent) => descent.lengthS);
   const { data: dive } = diveFields.safeParse({
     id: randomUUID(),
     date: localStart(first.startS, recording, timeZone),
@@ -83,12 +73,12 @@ function entryOf(recording: Recording, timeZone: string): FoundDive {
     longestDescentS: diveFields.shape.longestDescentS.safeParse(extreme(Math.max, lengths, 0)).data,
   });
   if (!dive) throw new FileRefusal("import_damaged");
-  return { ...dive, profile: descentsOf(samples).length > 0 ? withoutRests(samples) : undefined };
+  return { ...dive, profile: profile.descents.length > 0 ? profile : undefined };
 }
 
 /** One FIT file is one outing, so one entry. */
 export async function readWatchFile(bytes: Buffer, timeZone: string): Promise<FoundDive> {
-  const recording = await runInWorker<Recording | null>("server/logbook/watch/fit.worker.js", { bytes });
+  const recording = await runInWorker<Recording>("server/logbook/watch/fit.worker.js", { bytes });
   if (!recording) throw new FileRefusal("import_damaged");
   return entryOf(recording, timeZone);
 }

@@ -2,7 +2,7 @@ import { useDiveWords } from "@/dives/hooks/useDiveWords";
 import { useFormats } from "@/hooks/useFormats";
 import Text from "@/ui/Text";
 import { useColors } from "@/ui/theme";
-import type { DepthSample } from "@domain/logbook/descents";
+import type { DepthSample } from "@domain/logbook/profile";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";

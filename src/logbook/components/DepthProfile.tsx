@@ -17,7 +17,7 @@ export default function DepthProfile({ diveId }: { diveId: string }) {
   );
 
   function content() {
-    if (data) return <DescentBrowser samples={data.samples} />;
+    if (data) return <DescentBrowser {...data} />;
     if (isPaused) return <Callout tone="muted" icon="offline" text={t("ui:loadsWhenOnline")} />;
     return error ? <Failure error={error} onRetry={refetch} /> : <Spinner />;
   }

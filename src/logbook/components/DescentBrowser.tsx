@@ -3,7 +3,7 @@ import DepthCurve from "@/logbook/components/DepthCurve";
 import IconButton from "@/ui/IconButton";
 import Panel from "@/ui/Panel";
 import Text from "@/ui/Text";
-import { descentsOf, type DepthSample } from "@domain/logbook/descents";
+import type { DiveProfile } from "@domain/logbook/profile";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,22 +12,18 @@ import { StyleSheet, View } from "react-native";
 const MARGIN_S = 4;
 
 /** The whole outing, and under it one descent at a time, the deepest first. */
-export default function DescentBrowser({ samples }: { samples: DepthSample[] }) {
+export default function DescentBrowser({ samples, descents }: DiveProfile) {
   const { t } = useTranslation("logbook");
   const words = useDiveWords();
-  const descents = descentsOf(samples);
   const deepestM = Math.max(...descents.map(({ maxDepthM }) => maxDepthM));
   const [index, setIndex] = useState(descents.findIndex(({ maxDepthM }) => maxDepthM === deepestM));
   const descent = descents[index];
   if (!descent) return null;
 
-  const { startS, endS, maxDepthM } = descent;
-  const chosen = samples.filter(([atS]) => atS >= startS - MARGIN_S && atS <= endS + MARGIN_S);
+  const { startS, lengthS, maxDepthM } = descent;
+  const chosen = samples.filter(([atS]) => atS >= startS - MARGIN_S && atS <= startS + lengthS + MARGIN_S);
   const title = t("profile.descent", { number: index + 1, total: descents.length });
-  const figures = dotted(
-    words.amount(Math.round(maxDepthM * 10) / 10, "m"),
-    words.amount(endS - startS, "s"),
-  );
+  const figures = dotted(words.amount(maxDepthM, "m"), words.amount(lengthS, "s"));
   const turner = (step: number, label: string) => (
     <IconButton
       icon={step < 0 ? "previous" : "forward"}

@@ -19,7 +19,7 @@ export default function SendingView({ preview, sent, total, onStop }: Props) {
       <View style={styles.bar}>
         <TransferBar label={label} progress={sent / total} />
       </View>
-      <Text color="muted">{t("sending.file", { number: Math.max(1, Math.ceil(sent)), total })}</Text>
+      <Text color="muted">{t("sending.file", { number: Math.min(total, Math.floor(sent) + 1), total })}</Text>
       <Button label={t("sending.stop")} look="plain" onPress={onStop} />
     </View>
   );

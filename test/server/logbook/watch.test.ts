@@ -1,5 +1,4 @@
 import { IMPORT_LIMITS } from "@domain/logbook/api";
-import { descentsOf } from "@domain/logbook/descents";
 import { aDive } from "@test/support/dives";
 import { fitFile, tryImport, zipOf } from "@test/support/logbookFiles";
 import { serverForFile } from "@test/support/serverForFile";
@@ -61,8 +60,8 @@ test("any outing gives its count, deepest point and longest descent", async () =
 test("the profile holds only time and depth, is private, and goes with its dive", async () => {
   const [member, admin] = [await server.register(), await server.register({ role: "admin" })];
   const [{ id }] = (await tryImport(member, fitFile())).body.items;
-  const { samples } = await member.get(`/dives/${id}/profile`);
-  expect(descentsOf(samples).map(({ maxDepthM }) => maxDepthM)).toEqual([12, 21.4, 16]);
+  const { samples, descents } = await member.get(`/dives/${id}/profile`);
+  expect(descents.map(({ maxDepthM }) => maxDepthM)).toEqual([12, 21.4, 16]);
   expect(samples.filter((sample) => sample.length !== 2)).toEqual([]);
 
   expect(await admin.try.get(`/dives/${id}/profile`)).toMatchObject({ status: 404 });
