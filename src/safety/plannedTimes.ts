@@ -4,7 +4,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { set } from "date-fns/set";
 
-export const QUICK_LENGTHS_MIN = [30, 60, 120, 180, 240];
+export const QUICK_LENGTHS_MIN = [30, 60, 120, 180];
 
 /** The times as the diver chose them. They become a plan only at the tap on Start. */
 export interface ChosenTimes {

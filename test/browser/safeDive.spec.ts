@@ -193,7 +193,7 @@ test("a pin from the map, the note and the live location reach the server", asyn
   await control(page, "Use this pin").click();
 
   await page.getByRole("radio", { name: "2 h" }).click();
-  await page.getByRole("radio", { name: "5 min", exact: true }).click();
+  await page.getByRole("radio", { name: "5", exact: true }).click();
   await field(page, "Emergency note").fill("With Kaan, along the east wall");
   await page.getByRole("switch", { name: "Share live location" }).click();
   await page.getByRole("switch", { name: "Include blood type" }).click();

@@ -19,7 +19,7 @@ const useSheet = themedSheet((colors) => ({
     top: 8,
     right: 8,
     borderRadius: 22,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.canvas,
     boxShadow: FLOATING_SHADOW,
   },
 }));

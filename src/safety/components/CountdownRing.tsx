@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
+const HOUR_MS = 3600_000;
 const RADIUS = 47.5;
 const LAP = 2 * Math.PI * RADIUS;
 
@@ -19,7 +20,8 @@ export default function CountdownRing({ timer }: { timer: Timer }) {
   const { height } = useWindowDimensions();
   const { phase, ms, share } = countdownOf(timer, useServerNow("second"));
   const digits = digitsOf(ms);
-  const size = height > 700 || digits.length > "0:00:00".length ? 288 : 250;
+  const smallFrom = ms >= HOUR_MS ? digits.lastIndexOf(":") : digits.length;
+  const size = height > 700 ? 288 : 244;
 
   return (
     <View accessible role="timer" style={[styles.ring, { width: size, height: size }]}>
@@ -39,7 +41,10 @@ export default function CountdownRing({ timer }: { timer: Timer }) {
         {t(`phase.${phase}`)}
       </Text>
       <Text variant="figure" color="onSea" allowFontScaling={false} style={styles.digits}>
-        {digits}
+        {digits.slice(0, smallFrom)}
+        <Text variant="figure" color="onSeaMuted" style={styles.seconds}>
+          {digits.slice(smallFrom)}
+        </Text>
       </Text>
     </View>
   );
@@ -48,4 +53,5 @@ export default function CountdownRing({ timer }: { timer: Timer }) {
 const styles = StyleSheet.create({
   ring: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
   digits: { fontSize: 64, lineHeight: 72, marginBottom: 20 },
+  seconds: { lineHeight: 72 },
 });

@@ -17,7 +17,7 @@ export default function PositionPanel({ pin, children }: { pin: NamedPin; childr
   const { openLink, copy } = useHandOff();
   const copyable = (position: string, shown = position) => (
     <View style={styles.line}>
-      <Text variant="figure" selectable style={styles.words}>
+      <Text variant="title" selectable style={[styles.words, styles.position]}>
         {shown}
       </Text>
       <IconButton icon="copy" color="action" label={t("copy", { position })} onPress={() => copy(position)} />
@@ -50,4 +50,5 @@ export default function PositionPanel({ pin, children }: { pin: NamedPin; childr
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 10 },
   words: { flex: 1 },
+  position: { fontSize: 26, lineHeight: 32 },
 });

@@ -18,13 +18,13 @@ import { BLANK_SETUP, setupFields, setupLike } from "@/safety/setupForm";
 import { startTimer } from "@/safety/timerActions";
 import type { Due } from "@/safety/timerStore";
 import Body from "@/ui/Body";
-import Row from "@/ui/Row";
+import Button from "@/ui/Button";
+import Section from "@/ui/Section";
 import TextField from "@/ui/TextField";
 import { safetyApi } from "@domain/safety/api";
 import { randomUUID } from "expo-crypto";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 export default function SessionSetup({ onStop }: { onStop: (start: Due) => void }) {
   const { t } = useTranslation("safety", { keyPrefix: "setup" });
@@ -43,20 +43,21 @@ export default function SessionSetup({ onStop }: { onStop: (start: Due) => void 
   });
   const { value: times, onChange: setTimes } = useController({ control, name: "times" }).field;
   const { value: pin, onChange: setPin } = useController({ control, name: "pin" }).field;
+  const sameAsLast = last && (
+    <Button
+      look="plain"
+      size="small"
+      icon="history"
+      label={t("sameAsLast")}
+      onPress={() => form.reset(setupLike(last))}
+    />
+  );
 
   return (
     <>
       <Body onRefresh={refreshSafety}>
         <SetupIntro />
-        <View style={styles.place}>
-          {last && (
-            <Row
-              icon="history"
-              title={t("sameAsLast")}
-              detail={last.locationText}
-              onPress={() => form.reset(setupLike(last))}
-            />
-          )}
+        <Section title={t("where")} action={sameAsLast} gap={8}>
           <TextField
             control={control}
             name="locationText"
@@ -64,7 +65,7 @@ export default function SessionSetup({ onStop }: { onStop: (start: Due) => void 
             placeholder={t("placeExample")}
           />
           <PinField value={pin} onChange={setPin} />
-        </View>
+        </Section>
         <SetupTimes times={times} onChange={setTimes} />
         <SetupContacts />
         <SetupOptions control={control} />
@@ -78,5 +79,3 @@ export default function SessionSetup({ onStop }: { onStop: (start: Due) => void 
     </>
   );
 }
-
-const styles = StyleSheet.create({ place: { gap: 10 } });

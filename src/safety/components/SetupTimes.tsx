@@ -10,6 +10,8 @@ import { GRACE_CHOICES_MIN, startFault } from "@domain/safety/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+const GRACE_CHOICES = GRACE_CHOICES_MIN.map((value) => ({ value, label: String(value) }));
+
 type Props = { times: ChosenTimes; onChange: (times: ChosenTimes) => void };
 
 export default function SetupTimes({ times, onChange }: Props) {
@@ -17,8 +19,6 @@ export default function SetupTimes({ times, onChange }: Props) {
   const formats = useFormats();
   const now = useServerNow("minute");
   const plan = planOf(times, now);
-  const inMinutes = (choices: readonly number[]) =>
-    choices.map((value) => ({ value, label: formats.minutes(value) }));
   const setStart = (start: Date | null) => onChange({ ...times, start });
   const setEnd = (end: Date | number) => onChange({ ...times, end });
   const start = { value: new Date(plan.startAt), onChange: setStart, style: styles.half };
@@ -26,9 +26,8 @@ export default function SetupTimes({ times, onChange }: Props) {
   return (
     <Section title={t("howLong")} gap={12}>
       <Chips
-        oneLine
         label={t("howLong")}
-        choices={inMinutes(QUICK_LENGTHS_MIN)}
+        choices={QUICK_LENGTHS_MIN.map((value) => ({ value, label: formats.minutes(value) }))}
         value={typeof times.end === "number" ? times.end : undefined}
         onChange={setEnd}
       />
@@ -54,9 +53,8 @@ export default function SetupTimes({ times, onChange }: Props) {
       )}
       <Field label={t("grace")} hint={t("graceHint")}>
         <Chips
-          oneLine
           label={t("grace")}
-          choices={inMinutes(GRACE_CHOICES_MIN)}
+          choices={GRACE_CHOICES}
           value={times.graceMin}
           onChange={(graceMin) => onChange({ ...times, graceMin })}
         />
