@@ -1,6 +1,6 @@
 import { adminApi } from "@domain/admin/api";
 import type { CategoryFields, RankFields } from "@domain/admin/schemas";
-import { readOverview } from "@server/admin/state";
+import { readAlertSystem, readOverview } from "@server/admin/state";
 import { sql } from "@server/db/queries";
 import { memberRoute } from "@server/http/route";
 import { ADMINS, staffAction } from "@server/moderation/staffRoute";
@@ -16,6 +16,7 @@ const saveRank = (id: number | null, { name, nameTr, minPoints, invitesPerMonth 
 
 export const adminRoutes = [
   memberRoute(adminApi.overview, ADMINS, ({ db }) => readOverview(db)),
+  memberRoute(adminApi.alertSystem, ADMINS, readAlertSystem),
 
   memberRoute(adminApi.addCategory, ADMINS, ({ db, body }) => db.one(saveCategory(null, body))),
   staffAction(adminApi.changeCategory, ADMINS, ({ params, body }) => saveCategory(params.id, body)),

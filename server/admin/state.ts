@@ -1,6 +1,7 @@
 import type { AdminOverview, AlertSystemState, ChannelState } from "@domain/admin/api";
 import { sql, type Db } from "@server/db/queries";
 import type { MemberContext } from "@server/http/route";
+import { isSweeping } from "@server/safety/sweep";
 
 export function readOverview(db: Db): Promise<AdminOverview> {
   return db.one(sql`
@@ -13,8 +14,8 @@ export function readOverview(db: Db): Promise<AdminOverview> {
 }
 
 export async function readAlertSystem({ db, services }: MemberContext): Promise<AlertSystemState> {
-  const sweep = await db.one<Omit<AlertSystemState, "channels">>(
-    sql`select *, now() as checked_at from sweep_state()`,
+  const times = await db.one<Pick<AlertSystemState, "lastSweepAt" | "checkedAt">>(
+    sql`select (select swept_at from sweep_heartbeat) as last_sweep_at, now() as checked_at`,
   );
   const counts = await db.many<Omit<ChannelState, "setUp">>(sql`select * from delivery_counts()`);
   // The server does not start without a mailer, and messages need only the database.
@@ -22,5 +23,6 @@ export async function readAlertSystem({ db, services }: MemberContext): Promise<
     ...row,
     setUp: row.channel !== "push" || services.pushSender !== null,
   }));
-  return { ...sweep, channels };
+  // The same check as the public `GET /health`, which must see every due session.
+  return { ...times, channels, healthy: await isSweeping(services.pools.owner) };
 }

@@ -62,10 +62,12 @@ begin
   return report;
 end $$;
 
--- A moderator never sees a report on themself or on other staff. Admins see all, or nobody would.
+-- Reports on staff go to admins. Only the sole admin sees those on themself, since nobody else would.
 create function judges_reports_on(author uuid) returns boolean
 language sql stable
-return on_duty('moderator') and (outranks(author) or has_role('admin'));
+return on_duty('moderator') and (outranks(author) or (has_role('admin') and (
+  author <> current_member() or not exists (select from users where role = 'admin' and id <> author and not leaving)
+)));
 
 -- A function and not a policy on media, which every topic page would pay for.
 create function reported_media(report uuid) returns json

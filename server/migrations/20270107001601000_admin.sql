@@ -136,6 +136,17 @@ begin
   perform log_staff_action('ticket.close');
 end $$;
 
+-- Counts only: a delivery row would tell who is whose contact.
+create function delivery_counts() returns table (channel text, waiting bigint, sent bigint, failed bigint)
+language sql stable security definer set search_path = public
+begin atomic
+  select way, count(*) filter (where state = 'waiting'), count(*) filter (where state = 'sent'),
+    count(*) filter (where state = 'failed')
+  from unnest(array['push', 'mail', 'message']) with ordinality ways (way, place)
+  left join deliveries d on d.channel = way and (state = 'waiting' or done_at > now() - interval '24 hours')
+  where on_duty('admin') group by way, place order by place;
+end;
+
 grant execute on function
-  save_category, order_categories, remove_category, save_rank, remove_rank, answer_ticket, close_ticket
+  save_category, order_categories, remove_category, save_rank, remove_rank, answer_ticket, close_ticket, delivery_counts
   to nefes_member;
