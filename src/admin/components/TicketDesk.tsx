@@ -63,7 +63,6 @@ export default function TicketDesk({ id }: { id: string }) {
                   label={t("tickets.close")}
                   icon="check"
                   look="tinted"
-                  tone="muted"
                   busy={closing.busy}
                   onPress={close}
                 />

@@ -50,9 +50,7 @@ function Accused({ group }: { group: ReportGroup }) {
           icon="external"
           color="action"
           label={t("queue.openTopic")}
-          onPress={() =>
-            router.push(topicPath(topic.id, targetType === "post" ? targetId : undefined) as never)
-          }
+          onPress={() => router.push(topicPath(topic.id, targetType === "post" ? targetId : undefined))}
         />
       )}
     </View>

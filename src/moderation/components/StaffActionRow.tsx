@@ -11,14 +11,20 @@ import { useTranslation } from "react-i18next";
 
 const TAKES_AWAY = /\.(hide|lock|suspend|clear|remove|process)$/;
 
-export default function StaffActionRow({ action }: { action: StaffAction }) {
+export default function StaffActionRow({
+  action,
+  namesMember,
+}: {
+  action: StaffAction;
+  namesMember: boolean;
+}) {
   const { t } = useTranslation(["moderation", "ui"]);
   const formats = useFormats();
   const language = useLanguage();
   const { kind, actor, member, topic, postId, detail } = action;
 
   const about = [
-    member?.username,
+    namesMember && member?.username,
     topic?.title,
     language === "tr" ? detail.nameTr : detail.name,
     detail.role && t(`ui:roles.${detail.role}`),
@@ -46,7 +52,7 @@ export default function StaffActionRow({ action }: { action: StaffAction }) {
           </Text>
         </>
       }
-      onPress={topic ? () => router.push(topicPath(topic.id, postId ?? undefined) as never) : undefined}
+      onPress={topic ? () => router.push(topicPath(topic.id, postId ?? undefined)) : undefined}
     />
   );
 }

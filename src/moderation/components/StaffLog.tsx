@@ -15,7 +15,7 @@ export default function StaffLog({ userId, header }: { userId?: string; header?:
       query={actions}
       header={header}
       empty={<EmptyState icon="history" tone="muted" text={t("log.empty")} />}
-      renderItem={(action) => <StaffActionRow action={action} />}
+      renderItem={(action) => <StaffActionRow action={action} namesMember={!userId} />}
     />
   );
 }

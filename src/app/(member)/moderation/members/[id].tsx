@@ -16,7 +16,7 @@ export default function MemberRecordRoute() {
         <IconButton
           icon="person"
           label={t("members.profile")}
-          onPress={() => router.push(`/members/${id}` as never)}
+          onPress={() => router.push(`/members/${id}`)}
         />
       }
     >
