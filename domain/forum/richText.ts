@@ -31,19 +31,17 @@ const textOf = (spans: Span[]) => spans.map(({ text }) => text).join("");
 
 /** Cuts a line at each pasted topic link. The full stop after a link goes with it. */
 function withCards(block: TextBlock, cardFor: (span: Span) => TopicLink | null): RichBlock[] {
-  let current: TextBlock = { ...block, spans: [] };
-  const parts: RichBlock[] = [current];
+  const parts: RichBlock[] = [{ ...block, spans: [] }];
   for (const span of block.spans) {
     const link = cardFor(span);
-    if (link) parts.push({ kind: "card", link }, (current = { kind: "paragraph", spans: [] }));
-    else
-      current.spans.push(
-        current.spans.length === 0 && parts.length > 1 ? { ...span, text: span.text.trimStart() } : span,
-      );
+    const last = parts.at(-1);
+    if (link) parts.push({ kind: "card", link });
+    else if (last?.kind === "card")
+      parts.push({ kind: "paragraph", spans: [{ ...span, text: span.text.trimStart() }] });
+    else last?.spans.push(span);
   }
-  return parts.filter(
-    (part) => parts.length === 1 || part.kind === "card" || /[^\s.,]/.test(textOf(part.spans)),
-  );
+  if (parts.length === 1) return parts;
+  return parts.filter((part) => part.kind === "card" || /[^\s.,]/.test(textOf(part.spans)));
 }
 
 /** A post's Markdown as blocks to draw. Links to topics of the install at `publicUrl` become cards. */

@@ -37,7 +37,7 @@ function firstMatchIn(text: string, found: ReadonlySet<string>): number {
 export function excerptOf(text: string, found: ReadonlySet<string>): MarkedText {
   const match = firstMatchIn(text, found);
   const start =
-    match <= LEAD_LENGTH ? 0 : Math.min(match, text.indexOf(" ", match - LEAD_LENGTH) + 1 || match);
+    match <= 2 * LEAD_LENGTH ? 0 : Math.min(match, text.indexOf(" ", match - LEAD_LENGTH) + 1 || match);
   const end = start + EXCERPT_LENGTH;
   const part = text.slice(start, end).replace(/[\uD800-\uDBFF]$/, "");
   return markWords(`${start > 0 ? "… " : ""}${part}${end < text.length ? "…" : ""}`, found);

@@ -13,14 +13,14 @@ export async function openTopic(context: MemberContext, topic: NewTopic): Promis
   const { postId } = await context.db.one<{ postId: string }>(
     sql`select open_topic(${id}, ${topic.categoryId}, ${topic.title}, ${topic.body}) as post_id`,
   );
-  if (topic.mediaIds?.length) await setAttachments(context.db, "post", postId, topic.mediaIds);
+  if (topic.mediaIds) await setAttachments(context.db, "post", postId, topic.mediaIds);
   return findTopic(context, id);
 }
 
 export async function writeReply(context: MemberContext, topicId: string, reply: NewReply): Promise<Post> {
   const id = reply.id ?? randomUUID();
   await context.db.run(sql`select write_reply(${id}, ${topicId}, ${reply.body}, ${reply.quotedPostId})`);
-  if (reply.mediaIds?.length) await setAttachments(context.db, "post", id, reply.mediaIds);
+  if (reply.mediaIds) await setAttachments(context.db, "post", id, reply.mediaIds);
   return findPost(context, id);
 }
 

@@ -92,18 +92,19 @@ begin
   matches := array(
     select post_id from (
       select * from post_search
-      where (category is null or category_id = category) and (author is null or author_id = author)
-        and created_at >= since and (created_at, post_id) < (before_at, before_id)
+      where (author is null or author_id = author) and created_at >= since and (created_at, post_id) < (before_at, before_id)
       order by created_at desc, post_id desc limit 5000
     ) newest
-    where query is null or words @@ query order by created_at desc, post_id desc limit wanted
+    where (category is null or category_id = category) and (query is null or words @@ query)
+    order by created_at desc, post_id desc limit wanted
   );
-  if query is null or cardinality(matches) = wanted then return matches; end if;
+  if cardinality(matches) = wanted then return matches; end if;
 
   return array(
     with matching as materialized (
       select post_id, created_at from post_search
-      where words @@ query and (category is null or category_id = category) and (author is null or author_id = author)
+      where (query is null or words @@ query)
+        and (category is null or category_id = category) and (author is null or author_id = author)
         and created_at >= since and (created_at, post_id) < (before_at, before_id)
     )
     select post_id from matching order by created_at desc, post_id desc limit wanted

@@ -68,6 +68,7 @@ test("a long topic opens at the first unread post, and is read once its end is s
   const page = await open(reader);
   await link(page, topic.title).getByLabel("Unread").click();
   await expect(shown(page, "Reply number 49.")).toBeInViewport();
+  await expect(link(page, topic.title)).toBeInViewport();
   await inspect(page, "topic-unread");
 
   await shown(page, "Reply number 56.").scrollIntoViewIfNeeded();

@@ -1,5 +1,6 @@
 import FormatButton from "@/forum/components/FormatButton";
 import LinkSheet from "@/forum/components/LinkSheet";
+import { useRichTextReader } from "@/forum/hooks/useRichTextReader";
 import IconButton from "@/ui/IconButton";
 import { inputBox, inputText } from "@/ui/inputLook";
 import { themedSheet, useColors } from "@/ui/theme";
@@ -35,8 +36,9 @@ export default function RichEditor({ label, startsAs, onChange, autoFocus, error
   const { t } = useTranslation("forum");
   const styles = useSheet();
   const colors = useColors();
+  const reader = useRichTextReader();
   const input = useRef<EnrichedMarkdownTextInputInstance>(null);
-  const typed = useRef({ text: "", start: 0, end: 0 });
+  const typed = useRef<{ text?: string; start: number; end: number }>({ start: 0, end: 0 });
   const [defaultValue] = useState(startsAs);
   const [active, setActive] = useState<StyleState>();
   const [focused, setFocused] = useState(false);
@@ -44,7 +46,9 @@ export default function RichEditor({ label, startsAs, onChange, autoFocus, error
 
   function askForLink() {
     const { text, start, end } = typed.current;
-    setLinkLabel(text.slice(start, end));
+    // The editor reports its text only once that has changed.
+    const shown = text ?? defaultValue.replace(/.+/g, (line) => reader?.plainTextOf(line) ?? line);
+    setLinkLabel(shown.slice(start, end));
   }
 
   return (

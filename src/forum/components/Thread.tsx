@@ -16,9 +16,18 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type ViewToken } from "react-native";
 
-type Props = { topic: Topic; posts: Post[]; query: ThreadQuery; opening: Opening };
+type Props = {
+  topic: Topic;
+  posts: Post[];
+  query: ThreadQuery;
+  opening: Opening;
+  /** Whether the title has scrolled out of sight. */
+  onTitleGone: (gone: boolean) => void;
+};
 
-export default function Thread({ topic, posts, query, opening }: Props) {
+const TITLE_HEIGHT = 56;
+
+export default function Thread({ topic, posts, query, opening, onTitleGone }: Props) {
   const { t } = useTranslation("forum");
   const refreshControl = usePullToRefresh(query.refetch);
   const [target, setTarget] = useState(opening);
@@ -63,6 +72,7 @@ export default function Thread({ topic, posts, query, opening }: Props) {
       initialNumToRender={FORUM_PAGE_SIZE}
       onViewableItemsChanged={noteSeen}
       onEndReached={query.isError ? undefined : showLater}
+      onScroll={({ nativeEvent }) => onTitleGone(nativeEvent.contentOffset.y > TITLE_HEIGHT)}
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View style={styles.end}>

@@ -25,10 +25,7 @@ export default function TopicRow({ topic, withCategory }: { topic: Topic; withCa
       onPress={() => router.push(hrefOfTopic(topic))}
       style={({ pressed }) => [styles.row, pressed && PRESSED]}
     >
-      <View>
-        <Avatar member={topic.author} />
-        {unread && <View role="img" aria-label={t("topic.unread")} style={styles.unread} />}
-      </View>
+      <Avatar member={topic.author} />
       <View style={styles.words}>
         {withCategory ? (
           <Text variant="caption" color="action" numberOfLines={1}>
@@ -37,14 +34,17 @@ export default function TopicRow({ topic, withCategory }: { topic: Topic; withCa
         ) : (
           <TopicBadges topic={topic} />
         )}
-        <Text
-          variant="strong"
-          color={topic.blocked ? "muted" : "ink"}
-          numberOfLines={2}
-          style={!unread && styles.read}
-        >
-          {topic.blocked ? t("topic.blocked") : (topic.title ?? t("topic.erased"))}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="strong"
+            color={topic.blocked ? "muted" : "ink"}
+            numberOfLines={2}
+            style={[styles.title, !unread && styles.read]}
+          >
+            {topic.blocked ? t("topic.blocked") : (topic.title ?? t("topic.erased"))}
+          </Text>
+          {unread && <View role="img" aria-label={t("topic.unread")} style={styles.unread} />}
+        </View>
         <View style={styles.facts}>
           <Text variant="small" color="muted" numberOfLines={1} style={styles.author}>
             {topic.author?.username ?? t("ui:deletedMember")}
@@ -78,17 +78,9 @@ const useSheet = themedSheet((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
-  unread: {
-    position: "absolute",
-    top: -3,
-    right: -3,
-    width: 15,
-    height: 15,
-    borderRadius: 8,
-    borderWidth: 2.5,
-    borderColor: colors.canvas,
-    backgroundColor: colors.action,
-  },
+  titleLine: { flexDirection: "row", gap: 10 },
+  title: { flex: 1 },
+  unread: { width: 10, height: 10, marginTop: 7, borderRadius: 5, backgroundColor: colors.action },
   words: { flex: 1, gap: 3 },
   read: { fontFamily: FONTS.regular },
   facts: { flexDirection: "row", alignItems: "center", gap: 4 },

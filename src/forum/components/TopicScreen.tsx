@@ -1,7 +1,7 @@
 import { failedWith } from "@/api/ApiError";
 import ReplyBar from "@/forum/components/ReplyBar";
 import Thread from "@/forum/components/Thread";
-import { useCategoryName } from "@/forum/hooks/useCategories";
+import TopicCrumb from "@/forum/components/TopicCrumb";
 import { useTopicMenu } from "@/forum/hooks/useMenus";
 import { useRichTextReader } from "@/forum/hooks/useRichTextReader";
 import { useThread, type Opening } from "@/forum/hooks/useThread";
@@ -14,6 +14,7 @@ import Loaded from "@/ui/Loaded";
 import Page from "@/ui/Page";
 import Skeleton from "@/ui/Skeleton";
 import { forumApi } from "@domain/forum/api";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 export default function TopicScreen({ topicId, opening }: { topicId: string; opening: Opening }) {
@@ -21,16 +22,16 @@ export default function TopicScreen({ topicId, opening }: { topicId: string; ope
   const query = useThread(topicId, opening);
   const canDrawPosts = useRichTextReader() !== undefined;
   const openMenu = useTopicMenu();
+  const [titleGone, setTitleGone] = useState(false);
   useRefreshOnReturn(forumApi.posts);
 
   const wasRemoved = failedWith(query.error, "topic_removed");
   const isGone = wasRemoved || failedWith(query.error, "not_found", "invalid");
   const topic = isGone ? undefined : query.data?.pages.at(-1)?.topic;
-  const category = useCategoryName(topic?.categoryId);
 
   return (
     <Page
-      title={category ?? t("topic.title")}
+      title={topic ? <TopicCrumb topic={topic} withTitle={titleGone} /> : t("topic.title")}
       actions={topic && <IconButton icon="more" label={t("topic.actions")} onPress={() => openMenu(topic)} />}
     >
       {isGone ? (
@@ -49,6 +50,7 @@ export default function TopicScreen({ topicId, opening }: { topicId: string; ope
                   posts={pages.flatMap((page) => page.items)}
                   query={query}
                   opening={opening}
+                  onTitleGone={setTitleGone}
                 />
                 <Footer>
                   <ReplyBar topic={topic} />
