@@ -4,7 +4,7 @@ export const MAX_CONTACTS = 5;
 export const GRACE_CHOICES_MIN = [5, 10, 15, 30, 60] as const;
 export const DEFAULT_GRACE_MIN = 10;
 export const MAX_GRACE_MIN = 60;
-export const MAX_SESSION_MIN = 12 * 60;
+const MAX_SESSION_MIN = 12 * 60;
 export const EXTEND_MIN = 15;
 export const PING_EVERY_MIN = 2;
 
@@ -61,7 +61,7 @@ export function stateDueAt(timer: Timer, now: number): SessionState {
 }
 
 export type TimerAction = { type: "surface" | "cancel" | "resolve" } | { type: "extend"; endAt: string };
-export type TimerRefusal = "session_alerted" | "session_ended" | "session_too_long" | "not_alerted";
+type TimerRefusal = "session_alerted" | "session_ended" | "session_too_long" | "not_alerted";
 
 /**
  * The timer after an action, or why the action is refused. A repeat changes nothing. It goes by the stored

@@ -1,9 +1,9 @@
 import { DEFAULT_GRACE_MIN, lengthFault, MAX_GRACE_MIN } from "@domain/safety/rules";
 import { instant, latitude, longitude, text, uuid, z } from "@domain/schema";
 
-export const LOCATION_TEXT_MAX_LENGTH = 200;
+const LOCATION_TEXT_MAX_LENGTH = 200;
 export const NOTE_MAX_LENGTH = 500;
-export const LOOK_FOR_MAX_LENGTH = 300;
+const LOOK_FOR_MAX_LENGTH = 300;
 
 function orElse<Value>(schema: z.ZodType<Value, Value>, fallback: Value) {
   return schema.nullish().transform((value) => value ?? fallback);

@@ -6,7 +6,7 @@ import type { Services } from "@server/services";
 import DataLoader from "dataloader";
 
 /** Puts one delivery into words and hands it over. Rejects when it should be tried again. */
-export type HandOver = (notice: Notice, subject: { id: string }, to: Delivery) => Promise<"sent" | "skipped">;
+type HandOver = (notice: Notice, subject: { id: string }, to: Delivery) => Promise<"sent" | "skipped">;
 
 function byPush({ pushSender }: Services): HandOver {
   return async (notice, subject, to) => {

@@ -24,6 +24,8 @@ interface PageFacts {
   platform: string;
 }
 
+const paragraphs = (lines: (string | false | null)[]) =>
+  markup`${lines.map((line) => line && markup`<p>${line}</p>`)}`;
 const titled = (heading: string, content: Markup) => markup`<section><h2>${heading}</h2>${content}</section>`;
 const panel = (heading: string, content: Markup) =>
   titled(heading, markup`<div class="panel">${content}</div>`);
@@ -52,7 +54,7 @@ function textFor112({ alert, name, pin, language, words }: PageFacts) {
     pin && script.pin(inSpokenWords(pin, language)),
     alert.lastFix && script.fix(inSpokenWords(alert.lastFix, language)),
   ];
-  return panel(words.readAloud, markup`${lines.map((line) => line && markup`<p>${line}</p>`)}`);
+  return panel(words.readAloud, paragraphs(lines));
 }
 
 function coordinatesOf(position: LatLng, { words, platform }: PageFacts) {
@@ -77,7 +79,7 @@ function phonePosition(facts: PageFacts) {
   ];
   return panel(
     words.lastFix,
-    markup`<p>${qualities.filter(Boolean).join(" · ")}</p>${coordinatesOf(fix, facts)}
+    markup`<div>${paragraphs(qualities)}</div>${coordinatesOf(fix, facts)}
       <p class="muted">${words.fixCaution}</p>`,
   );
 }

@@ -1,10 +1,12 @@
 import { sql, type Db } from "@server/db/queries";
 import type { Job } from "@server/jobs/runner";
+import { setTimeout as delay } from "node:timers/promises";
 
 /** Small enough that in a burst the first alerts are on their way while the rest are swept. */
 const BATCH_SIZE = 250;
 /** The pause before looking again at a due row that someone else has locked. */
 const LOCKED_PAUSE_MS = 20;
+const HEALTH_TIMEOUT_MS = 3000;
 const stalledSince = sql`now() - interval '15 seconds'`;
 
 /**
@@ -56,8 +58,9 @@ export const overdueJob: Job = {
 
 /** False when no process has swept lately, or a due session is being passed over. */
 export async function isSweeping(db: Db): Promise<boolean> {
-  const beat = await db.maybe(sql`
+  const beat = db.maybe(sql`
     select from sweep_heartbeat
     where swept_at > ${stalledSince} and not exists (select from dive_sessions where due_at < ${stalledSince})`);
-  return beat !== undefined;
+  // A lock that stalls the job can hold this query too.
+  return Promise.race([beat.then(Boolean), delay(HEALTH_TIMEOUT_MS, false, { ref: false })]);
 }

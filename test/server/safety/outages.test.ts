@@ -225,5 +225,8 @@ test("/health is 503 while the overdue job is stalled, and recovers", async () =
     await query("update sweep_heartbeat set swept_at = swept_at - interval '15 seconds'");
     expect(await health()).toBe(503);
   });
+  await install.whileBlocking("dive_sessions", "access exclusive", async () =>
+    expect(await health()).toBe(503),
+  );
   await expect.poll(health).toBe(200);
 });

@@ -1,4 +1,5 @@
 import { extendedEnd, stateDueAt } from "@domain/safety/rules";
+import { Problem } from "@server/http/problem";
 import {
   divePlan,
   diverWithContacts,
@@ -12,7 +13,7 @@ import {
 } from "@test/support/safety";
 import { serverForFile } from "@test/support/serverForFile";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 const server = await serverForFile();
 const stateOf = async (diver, id) => (await diver.get(`/dive-sessions/${id}`)).state;
@@ -201,4 +202,17 @@ test("a diver must end their session before signing out", async () => {
   expect((await diver.try.post("/auth/logout", {})).code).toBe("session_open");
   await diver.post(`${path}/surface`);
   expect((await diver.try.post("/auth/logout", {})).status).toBe(204);
+});
+
+test("with every rate limit used up, an alert can still be answered and a session ended", async () => {
+  const [found, surfacing] = await Promise.all([runningDive(server), runningDive(server)]);
+  await goOverdue(server, found.id);
+  const limits = vi.spyOn(server.services, "spendAllowance").mockRejectedValue(new Problem("rate_limited"));
+  onTestFinished(() => limits.mockRestore());
+  expect((await surfacing.diver.try.post("/test-alerts")).status).toBe(429);
+
+  await surfacing.diver.post(`${surfacing.path}/extend`, { endAt: inMinutes(75) });
+  expect((await surfacing.diver.post(`${surfacing.path}/surface`)).state).toBe("surfaced");
+  await found.contact.post(`/alerts/${found.id}/responses`, { response: "called112" });
+  expect((await found.contact.post(`${found.path}/resolve`)).state).toBe("resolved");
 });
