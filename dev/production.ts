@@ -48,3 +48,5 @@ export async function startBuiltServer(variables: Variables, cwd = ".") {
     },
   };
 }
+
+export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;

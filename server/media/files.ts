@@ -8,7 +8,7 @@ export const VARIANTS = ["full", "thumbnail"] as const;
 export type Variant = (typeof VARIANTS)[number];
 
 /** Holds one file per variant. The first level keeps any one folder from growing too long. */
-export function folderOf({ settings }: Services, mediaId: string): string {
+export function folderOf({ settings }: Pick<Services, "settings">, mediaId: string): string {
   return join(settings.mediaDir, mediaId.slice(0, 2), mediaId);
 }
 

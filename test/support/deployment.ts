@@ -1,35 +1,19 @@
-import { dropDatabase } from "@dev/database";
-import { productionEnvironment, startBuiltServer } from "@dev/production";
-import { startPushGateway } from "@test/support/pushGateway";
-import { createTestDatabase, registerAt } from "@test/support/server";
-import { startSmtpServer } from "@test/support/smtp";
+import { throwAwayDeployment } from "@dev/deployment";
+import { registerAt } from "@test/support/server";
 import { exec } from "node:child_process";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { promisify } from "node:util";
 
-/** An empty database, a mail server and a push gateway for the production build in `folder`. */
+/** The production build in `folder`, with its operator's shell and a way to register members. */
 export async function prepareDeployment(folder = ".") {
-  const [smtp, gateway] = await Promise.all([startSmtpServer(), startPushGateway()]);
-  const variables = productionEnvironment({
-    DATABASE_URL: await createTestDatabase(),
-    MEDIA_DIR: await mkdtemp(join(tmpdir(), "nefes-media-")),
-    SMTP_URL: smtp.url,
-    PUSH_GATEWAY_URL: gateway.url,
-    RATE_LIMIT_FACTOR: "1000",
-  });
-  const servers = [];
+  const deployment = await throwAwayDeployment(folder);
+  const env = { ...process.env, ...deployment.variables };
 
   return {
-    smtp,
-    gateway,
-    variables,
-    shell: (command) => promisify(exec)(command, { cwd: folder, env: { ...process.env, ...variables } }),
+    ...deployment,
+    shell: (command) => promisify(exec)(command, { cwd: folder, env }),
 
     async start(changes = {}) {
-      const server = await startBuiltServer({ ...variables, ...changes }, folder);
-      servers.push(server);
+      const server = await deployment.start(changes);
       /** A member with one device, whose token is their id. */
       async function register() {
         const member = await registerAt(server.url);
@@ -37,12 +21,6 @@ export async function prepareDeployment(folder = ".") {
         return member;
       }
       return { ...server, register };
-    },
-
-    async remove() {
-      await Promise.all(servers.map((server) => server.stop("SIGKILL")));
-      await Promise.all([smtp.stop(), gateway.stop(), rm(variables.MEDIA_DIR, { recursive: true })]);
-      await dropDatabase(variables.DATABASE_URL);
     },
   };
 }

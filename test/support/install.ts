@@ -1,9 +1,9 @@
 import { memberClient } from "@dev/apiClient";
 import { dropDatabase } from "@dev/database";
+import { startPushGateway } from "@dev/pushGateway";
+import { startSmtpServer } from "@dev/smtp";
 import { dbOn } from "@server/db/queries";
-import { startPushGateway } from "@test/support/pushGateway";
 import { createTestDatabase, registerAt } from "@test/support/server";
-import { startSmtpServer } from "@test/support/smtp";
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";

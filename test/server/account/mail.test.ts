@@ -1,7 +1,7 @@
+import { startSmtpServer } from "@dev/smtp";
 import { createSmtpMailer } from "@server/mail/mailer";
 import { PASSWORD } from "@test/support/server";
 import { serverForFile } from "@test/support/serverForFile";
-import { startSmtpServer } from "@test/support/smtp";
 import { afterAll, expect, test, vi } from "vitest";
 
 const smtp = await startSmtpServer();

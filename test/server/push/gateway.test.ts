@@ -1,6 +1,6 @@
 import { memberClient } from "@dev/apiClient";
+import { startPushGateway } from "@dev/pushGateway";
 import { createGatewaySender } from "@server/push/gateway";
-import { startPushGateway } from "@test/support/pushGateway";
 import { PASSWORD } from "@test/support/server";
 import { serverForFile } from "@test/support/serverForFile";
 import { randomUUID } from "node:crypto";

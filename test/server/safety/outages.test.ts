@@ -1,3 +1,4 @@
+import { startSmtpServer } from "@dev/smtp";
 // Real server processes, PostgreSQL, SMTP and a loopback push gateway. No alert may be lost or doubled in Messages.
 import { startInstall } from "@test/support/install";
 import {
@@ -8,7 +9,6 @@ import {
   systemCards,
   untilDelivered,
 } from "@test/support/safety";
-import { startSmtpServer } from "@test/support/smtp";
 import { setTimeout as delay } from "node:timers/promises";
 import { afterAll, beforeEach, expect, test } from "vitest";
 

@@ -1,10 +1,12 @@
+import type { Mail } from "@server/mail/mailer";
 import { simpleParser } from "mailparser";
 import { once } from "node:events";
+import type { AddressInfo } from "node:net";
 import { SMTPServer } from "smtp-server";
 
 /** A real SMTP server on the loopback address that keeps what it receives. */
 export async function startSmtpServer(port = 0) {
-  const received = [];
+  const received: Partial<Mail>[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
@@ -12,14 +14,14 @@ export async function startSmtpServer(port = 0) {
     closeTimeout: 100,
     async onData(stream, _session, done) {
       const { to, subject, text } = await simpleParser(stream);
-      received.push({ to: to.text, subject, text });
+      received.push({ to: [to].flat()[0]?.text, subject, text });
       done();
     },
   });
   await once(smtp.listen(port, "127.0.0.1"), "listening");
   return {
-    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     received,
-    stop: () => new Promise((resolve) => smtp.close(resolve)),
+    stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
