@@ -23,14 +23,26 @@ export function filterDives(dives: LoggedDive[], { place, days }: DiveFilter): L
   });
 }
 
-/** The sections of a list that is in order of date. A section's key is its yyyy-MM. */
-export function byMonth(dives: LoggedDive[]) {
-  const months: { key: string; date: string; data: LoggedDive[] }[] = [];
+export interface Month {
+  /** yyyy-MM */
+  month: string;
+  count: number;
+}
+
+export type LogLine = Month | LoggedDive;
+
+/** Dives in order of date, with each month before its first one. */
+export function withMonths(dives: LoggedDive[]): LogLine[] {
+  const lines: LogLine[] = [];
+  let current: Month | undefined;
   for (const dive of dives) {
-    const { date } = dive.fields;
-    const month = months.at(-1);
-    if (month && date.startsWith(month.key)) month.data.push(dive);
-    else months.push({ key: date.slice(0, 7), date, data: [dive] });
+    const month = dive.fields.date.slice(0, 7);
+    if (current?.month !== month) {
+      current = { month, count: 0 };
+      lines.push(current);
+    }
+    current.count += 1;
+    lines.push(dive);
   }
-  return months;
+  return lines;
 }

@@ -71,7 +71,10 @@ test("the editor names each wrong value, hints without blocking, and offers earl
 }) => {
   const member = await server.register();
   await member.post("/dives", aDive({ lat: 36.1752, lng: 29.6391, catches: [aCatch()] }));
-  const page = await open(member, "/dives/new");
+  const page = await open(member, "/dives/new", {
+    permissions: ["geolocation"],
+    geolocation: { latitude: 38.3, longitude: 26.3 },
+  });
   await expect(page.getByRole("radio", { name: "Kaş Limanağzı" })).toBeVisible();
   await inspect(page, "dive-editor");
 
@@ -89,6 +92,9 @@ test("the editor names each wrong value, hints without blocking, and offers earl
   await inspect(page, "dive-editor-errors");
   await control(page, "Back").click();
   await control(page, "Keep editing").click();
+  await control(page, "Use GPS").click();
+  await expect(shown(page, "Type a place or set a pin.")).toBeHidden();
+  await control(page, "Remove the pin").click();
 
   await page.getByRole("radio", { name: "Kaş Limanağzı" }).click();
   await fillIn(page, {
@@ -288,6 +294,7 @@ test("a full store keeps the form, a refused dive says why, and a failed read re
 }) => {
   const member = await server.register();
   const page = await open(member, "/dives");
+  await expect(shown(page, "No dives yet")).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 7 * 24 * 3600_000);
   await control(page, "Add dive").click();
   await fillIn(page, { Place: "Next week", "Maximum depth": "9", Duration: "40" });

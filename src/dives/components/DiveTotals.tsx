@@ -14,7 +14,7 @@ export default function DiveTotals({ dives }: { dives: DiveFields[] }) {
   return (
     <FigureTiles
       figures={[
-        { label: t("totals.dives"), value: formats.number(count) },
+        { label: t("totals.dives", { count }), value: formats.number(count) },
         { label: t("totals.deepest"), value: formats.number(brief(deepestM)), unit: t("units.m") },
         { label: t("totals.time"), value: formats.number(brief(minutes / 60)), unit: t("units.h") },
       ]}

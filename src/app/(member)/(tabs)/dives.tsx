@@ -1,3 +1,4 @@
+import AddDiveButton from "@/dives/components/AddDiveButton";
 import DiveList from "@/dives/components/DiveList";
 import DiveLogActions from "@/dives/components/DiveLogActions";
 import WithDives from "@/dives/components/WithDives";
@@ -8,7 +9,7 @@ export default function DiveLogRoute() {
   const { t } = useTranslation("shell");
   return (
     <Page tab title={t("tabs.dives")} actions={<DiveLogActions />}>
-      <WithDives>{(dives) => <DiveList dives={dives} />}</WithDives>
+      <WithDives meanwhile={<AddDiveButton />}>{(dives) => <DiveList dives={dives} />}</WithDives>
     </Page>
   );
 }
