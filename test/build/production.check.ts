@@ -1,5 +1,6 @@
 import { apiClient, memberClient } from "@dev/apiClient";
 import { prepareDeployment } from "@test/support/deployment";
+import { fitFile, tryImport } from "@test/support/logbookFiles";
 import { uploadFile, videoFile } from "@test/support/mediaFiles";
 import { diverWithContacts, inMinutes, startDive, systemCards } from "@test/support/safety";
 import { PASSWORD } from "@test/support/server";
@@ -66,6 +67,11 @@ test("it serves the web app and nothing of dev, and stops cleanly", async () => 
       .status,
   ).toBe(401);
   expect(await server.stop()).toBe(0);
+});
+
+test("its worker threads read a dive watch file", async () => {
+  const member = await (await (await deploy()).start()).register();
+  expect((await tryImport(member, fitFile())).body.items).toHaveLength(1);
 });
 
 test("an overdue alert reaches the mail server and the push gateway from a jobs process of its own", async () => {
@@ -138,6 +144,9 @@ test("the operator makes an admin, takes a backup, and restores it elsewhere", a
   );
   await restored.shell(
     'pg_restore --no-owner --exit-on-error --dbname="$DATABASE_URL" nefes.dump && tar -C "$MEDIA_DIR" -xf media.tar',
+  );
+  await restored.shell(
+    `psql "$DATABASE_URL" -c "select setval('dive_changes', nextval('dive_changes') + 1000000000)"`,
   );
 
   const { CIPHER_KEYS, TOKEN_SECRET } = original.variables;
