@@ -4,7 +4,7 @@ import { ticketText } from "@domain/support/api";
 
 export const CATEGORY_ICONS = [
   "forum",
-  "depth",
+  "swimmer",
   "fish",
   "camera",
   "lifebuoy",

@@ -9,7 +9,7 @@ export interface Category {
   nameTr: string;
   description: string;
   descriptionTr: string;
-  icon: "depth" | "fish" | "camera" | "lifebuoy" | "settings" | "waves" | "people" | "forum";
+  icon: "swimmer" | "fish" | "camera" | "lifebuoy" | "settings" | "waves" | "people" | "forum";
   sortOrder: number;
   topicCount: number;
 }

@@ -9,7 +9,7 @@ create table categories (
 );
 
 insert into categories (sort_order, icon, name, name_tr, description, description_tr) values
-  (1, 'depth', 'Freediving', 'Serbest dalış',
+  (1, 'swimmer', 'Freediving', 'Serbest dalış',
     'Technique, equalisation and depth on one breath.', 'Tek nefeste teknik, eşitleme ve derinlik.'),
   (2, 'fish', 'Spearfishing', 'Zıpkınla avcılık',
     'Species, tactics and hunting responsibly.', 'Türler, taktikler ve sorumlu avcılık.'),

@@ -1,12 +1,9 @@
 import CategoryIconPicker from "@/admin/components/CategoryIconPicker";
+import EntryFrame from "@/admin/components/EntryFrame";
 import { useEntryForm } from "@/admin/hooks/useEntryForm";
 import { call } from "@/api/call";
 import { useApi } from "@/hooks/useApi";
-import Body from "@/ui/Body";
-import Button from "@/ui/Button";
 import Callout from "@/ui/Callout";
-import Failure from "@/ui/Failure";
-import Footer from "@/ui/Footer";
 import Loaded from "@/ui/Loaded";
 import TextField from "@/ui/TextField";
 import { adminApi } from "@domain/admin/api";
@@ -20,7 +17,7 @@ const BLANK: CategoryFields = { name: "", nameTr: "", description: "", descripti
 
 function CategoryForm({ category }: { category?: Category }) {
   const { t } = useTranslation(["admin", "moderation", "ui"]);
-  const { control, submit, remove, busy, failure } = useEntryForm({
+  const { control, remove, ...saving } = useEntryForm({
     schema: categoryFields,
     defaults: category ?? BLANK,
     save: (body) =>
@@ -37,31 +34,21 @@ function CategoryForm({ category }: { category?: Category }) {
     );
 
   return (
-    <>
-      <Body>
-        <TextField control={control} name="nameTr" label={t("nameTr")} />
-        <TextField control={control} name="descriptionTr" label={t("categories.descriptionTr")} />
-        <TextField control={control} name="name" label={t("nameEn")} />
-        <TextField control={control} name="description" label={t("categories.descriptionEn")} />
-        <CategoryIconPicker value={value} onChange={onChange} />
-        {category &&
-          (category.topicCount > 0 ? (
-            <Callout tone="muted" text={t("errors.category_in_use")} />
-          ) : (
-            <Button
-              label={t("categories.remove")}
-              icon="delete"
-              look="plain"
-              tone="alarm"
-              onPress={() => removeCategory(category)}
-            />
-          ))}
-      </Body>
-      <Footer>
-        <Failure error={failure} />
-        <Button label={t("ui:save")} busy={busy} onPress={submit} />
-      </Footer>
-    </>
+    <EntryFrame
+      saving={saving}
+      removal={
+        category?.topicCount === 0
+          ? { label: t("categories.remove"), onPress: () => removeCategory(category) }
+          : undefined
+      }
+    >
+      <TextField control={control} name="nameTr" label={t("nameTr")} />
+      <TextField control={control} name="descriptionTr" label={t("categories.descriptionTr")} />
+      <TextField control={control} name="name" label={t("nameEn")} />
+      <TextField control={control} name="description" label={t("categories.descriptionEn")} />
+      <CategoryIconPicker value={value} onChange={onChange} />
+      {category?.topicCount ? <Callout tone="muted" text={t("errors.category_in_use")} /> : null}
+    </EntryFrame>
   );
 }
 

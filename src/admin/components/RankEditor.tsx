@@ -1,10 +1,7 @@
+import EntryFrame from "@/admin/components/EntryFrame";
 import { useEntryForm } from "@/admin/hooks/useEntryForm";
 import { call } from "@/api/call";
 import { useApi } from "@/hooks/useApi";
-import Body from "@/ui/Body";
-import Button from "@/ui/Button";
-import Failure from "@/ui/Failure";
-import Footer from "@/ui/Footer";
 import Loaded from "@/ui/Loaded";
 import TextField from "@/ui/TextField";
 import { adminApi } from "@domain/admin/api";
@@ -29,7 +26,7 @@ const typedRank = rankFields.extend({
 
 function RankForm({ rank }: { rank?: Rank }) {
   const { t } = useTranslation(["admin", "moderation", "ui"]);
-  const { control, submit, remove, busy, failure } = useEntryForm({
+  const { control, remove, ...saving } = useEntryForm({
     schema: typedRank,
     defaults: {
       nameTr: rank?.nameTr ?? "",
@@ -49,33 +46,21 @@ function RankForm({ rank }: { rank?: Rank }) {
     );
 
   return (
-    <>
-      <Body>
-        <TextField control={control} name="nameTr" label={t("nameTr")} />
-        <TextField control={control} name="name" label={t("nameEn")} />
-        <TextField
-          control={control}
-          name="minPoints"
-          kind="whole"
-          label={t("ranks.minPoints")}
-          hint={t("ranks.lead")}
-        />
-        <TextField control={control} name="invitesPerMonth" kind="whole" label={t("ranks.invitesPerMonth")} />
-        {rank && rank.minPoints > 0 && (
-          <Button
-            label={t("ranks.remove")}
-            icon="delete"
-            look="plain"
-            tone="alarm"
-            onPress={() => removeRank(rank)}
-          />
-        )}
-      </Body>
-      <Footer>
-        <Failure error={failure} />
-        <Button label={t("ui:save")} busy={busy} onPress={submit} />
-      </Footer>
-    </>
+    <EntryFrame
+      saving={saving}
+      removal={rank?.minPoints ? { label: t("ranks.remove"), onPress: () => removeRank(rank) } : undefined}
+    >
+      <TextField control={control} name="nameTr" label={t("nameTr")} />
+      <TextField control={control} name="name" label={t("nameEn")} />
+      <TextField
+        control={control}
+        name="minPoints"
+        kind="whole"
+        label={t("ranks.minPoints")}
+        hint={t("ranks.lead")}
+      />
+      <TextField control={control} name="invitesPerMonth" kind="whole" label={t("ranks.invitesPerMonth")} />
+    </EntryFrame>
   );
 }
 
