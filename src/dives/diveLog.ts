@@ -8,10 +8,14 @@ import { uploadMedia } from "@/media/uploadMedia";
 import { accountApi } from "@domain/account/api";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Platform } from "react-native";
 import { proxy } from "valtio";
 
 /** How far the file that is being uploaded has come, by its id. */
 export const uploadShares = proxy<Record<string, number>>({});
+
+/** Android's store holds 6 MB and a browser's 5, shared with the timer and unsent messages. */
+const ROOM = Platform.OS === "ios" ? Infinity : 3_000_000;
 
 const logs = new Map<string, DiveLog>();
 
@@ -19,6 +23,7 @@ function onThisDevice(memberId: string): DiveLog {
   return createDiveLog({
     storage: AsyncStorage,
     keyPrefix: memberKey(memberId, ""),
+    room: ROOM,
     newId: randomUUID,
     call: (endpoint, input) => callAs(memberId, endpoint, input),
     uploadFile: (file) =>

@@ -39,6 +39,7 @@ export const NETWORKS = {
 export function diveDevice(member, storage = memoryStorage()) {
   const device = {
     storage,
+    room: Infinity,
     network: NETWORKS.good,
     upload: () => uploadFile(member),
     requests: [],
@@ -47,6 +48,7 @@ export function diveDevice(member, storage = memoryStorage()) {
       device.log = createDiveLog({
         storage,
         keyPrefix: `${member.id}.`,
+        room: device.room,
         newId: randomUUID,
         call(endpoint, input) {
           device.requests.push(`${endpoint.method} ${endpoint.path}`);

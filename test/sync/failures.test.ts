@@ -2,6 +2,7 @@ import { ApiError } from "@/api/ApiError";
 import { StorageFailure } from "@/dives/sync/shelf";
 import { diveDevice, NETWORKS, syncedPair } from "@test/support/diveDevice";
 import { aDive } from "@test/support/dives";
+import { importDives } from "@test/support/importDives";
 import { serverForFile } from "@test/support/serverForFile";
 import { expect, test } from "vitest";
 
@@ -121,4 +122,29 @@ test("a sync with nothing new is one request, also after a restart", async () =>
   phone.network = async (send) => answers[answers.push(await send()) - 1];
   await phone.log.sync();
   expect(answers).toMatchObject([{ items: [], deletedIds: [] }]);
+});
+
+test("a log past the store's room shows whole, and leaves space for unsent work", async () => {
+  const { member, phone } = await syncedPair(server);
+  const imported = Array.from({ length: 520 }, () => aDive());
+  await importDives(server, member, imported);
+  phone.room = 1000;
+  phone.restart();
+  await phone.log.sync();
+  expect([phone.dives().length, phone.storage.values.size]).toEqual([520, 501]);
+
+  const [edited, deleted] = imported.slice(-2);
+  phone.network = NETWORKS.offline;
+  await phone.add(aDive());
+  await phone.edit(edited.id, { notes: "Edited offline" });
+  await phone.log.remove(deleted.id);
+  phone.restart();
+  await phone.sync();
+  expect(phone.log.state).toMatchObject({ isFull: true, unsyncedCount: 3, dives: { length: 502 } });
+
+  phone.network = NETWORKS.good;
+  await phone.log.sync();
+  expect(phone.log.state).toMatchObject({ unsyncedCount: 0, dives: { length: 520 } });
+  expect(phone.find(deleted.id)).toBeUndefined();
+  expect(await member.get(`/dives/${edited.id}`)).toMatchObject({ notes: "Edited offline" });
 });

@@ -1,4 +1,5 @@
 import { failedWith } from "@/api/ApiError";
+import { useIsLogFull } from "@/dives/hooks/useDiveLog";
 import { requestSync, useLastSync } from "@/dives/hooks/useDiveSync";
 import { syncStateOf, type LoggedDive } from "@/dives/sync/loggedDive";
 import { StorageFailure } from "@/dives/sync/shelf";
@@ -12,6 +13,7 @@ import { useTranslation } from "react-i18next";
 export default function SyncTrouble({ dives }: { dives: LoggedDive[] }) {
   const { t } = useTranslation("dives");
   const { error } = useLastSync();
+  const isFull = useIsLogFull();
   const stuck = dives.filter((dive) => ["conflict", "refused"].includes(syncStateOf(dive)));
   const [first] = stuck;
 
@@ -22,6 +24,7 @@ export default function SyncTrouble({ dives }: { dives: LoggedDive[] }) {
       ) : (
         !failedWith(error, "offline") && <Failure error={error} onRetry={requestSync} />
       )}
+      {error && isFull && <Callout text={t("storage.partial")} />}
       {first && (
         <Callout tone="caution" text={t("sync.stuck", { count: stuck.length })}>
           <Button

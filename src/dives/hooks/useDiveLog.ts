@@ -16,3 +16,7 @@ export function useDive(id: string | undefined): LoggedDive | undefined {
 export function useUnsyncedCount(): number {
   return useSnapshot(diveLogOf(useMe().id).state).unsyncedCount;
 }
+
+export function useIsLogFull(): boolean {
+  return useSnapshot(diveLogOf(useMe().id).state).isFull;
+}

@@ -10,6 +10,8 @@ import { proxy, ref } from "valtio";
 export interface DiveLogParts {
   storage: KeyValueStorage;
   keyPrefix: string;
+  /** How many characters of the store the synced dives may take. */
+  room: number;
   call: SyncLink["call"];
   newId(): string;
   uploadFile: UploadFile;
@@ -21,6 +23,8 @@ export interface DiveLogState {
   /** Newest first, and null until the store has been read. A `ref`: thousands of dives need no proxies. */
   dives: LoggedDive[] | null;
   unsyncedCount: number;
+  /** The log has used up its room, so a part of it shows only with a connection. */
+  isFull: boolean;
 }
 
 /** Calls that come while `task` runs share one more run after it. */
@@ -56,15 +60,16 @@ const newestFirst = ({ fields: one }: LoggedDive, { fields: other }: LoggedDive)
 
 /** One account's dive log on one device. Every change is stored first; `sync` and `uploadFiles` send it. */
 export function createDiveLog(parts: DiveLogParts) {
-  const state = proxy<DiveLogState>({ dives: null, unsyncedCount: 0 });
+  const state = proxy<DiveLogState>({ dives: null, unsyncedCount: 0, isFull: false });
   let isCutOff = false;
   let loading: Promise<void> | undefined;
 
-  const shelf = new DiveShelf(parts.storage, parts.keyPrefix, (before, after) => {
+  const shelf = new DiveShelf(parts.storage, parts.keyPrefix, parts.room, (before, after) => {
     const stillWaiting = filesOf(after).map(({ id }) => id);
     for (const file of filesOf(before)) if (!stillWaiting.includes(file.id)) parts.forgetFile(file);
     state.dives = ref([...shelf.dives.values()].filter(isShown).sort(newestFirst));
     state.unsyncedCount = unsynced().length;
+    state.isFull = shelf.isFull;
   });
   const unsynced = () => [...shelf.dives.values()].filter((dive) => syncStateOf(dive) !== "synced");
 

@@ -1,4 +1,4 @@
-import type { LoggedDive } from "@/dives/sync/loggedDive";
+import { syncStateOf, type LoggedDive } from "@/dives/sync/loggedDive";
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 
 export type KeyValueStorage = Pick<
@@ -20,22 +20,39 @@ function parseRecord(json: string | null): LoggedDive | undefined {
   }
 }
 
-/** One account's dives in the device's store, one key each. Memory changes only after the store has. */
+/**
+ * One account's dives in the device's store, one key each. Memory changes only after the store has. Once they take
+ * `room` characters, further dives from the server are held in memory only, which leaves space for unsent work.
+ */
 export class DiveShelf {
   readonly dives = new Map<string, LoggedDive>();
   cursor = 0;
+  private readonly onlyInMemory = new Map<string, LoggedDive>();
+  private readonly storedSizes = new Map<string, number>();
+  private storedSize = 0;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private readonly cursorKey: string;
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly keyPrefix: string,
+    private readonly room: number,
     private readonly onChange: (before: LoggedDive[], after: LoggedDive[]) => void,
   ) {
     this.cursorKey = `${keyPrefix}diveCursor`;
   }
 
   private keyOf = (id: string) => `${this.keyPrefix}dive.${id}`;
+
+  get isFull(): boolean {
+    return this.storedSize >= this.room;
+  }
+
+  private measure(key: string, json: string | null): void {
+    const size = json ? key.length + json.length : 0;
+    this.storedSize += size - (this.storedSizes.get(key) ?? 0);
+    this.storedSizes.set(key, size);
+  }
 
   private inTurn(work: () => Promise<void>): Promise<void> {
     const turn = this.lastTurn.then(work).catch((cause: unknown) => {
@@ -46,8 +63,22 @@ export class DiveShelf {
   }
 
   private async read(keys: string[]) {
-    return (await this.storage.multiGet(keys)).map(([, json]) => parseRecord(json));
+    const pairs = await this.storage.multiGet(keys);
+    for (const [key, json] of pairs) this.measure(key, json);
+    return pairs.map(([, json]) => parseRecord(json));
   }
+
+  private async write(dives: LoggedDive[], goneIds: string[]): Promise<void> {
+    const pairs = dives.map((dive): [string, string] => [this.keyOf(dive.fields.id), JSON.stringify(dive)]);
+    // On a phone both calls refuse an empty list.
+    if (pairs.length > 0) await this.storage.multiSet(pairs);
+    if (goneIds.length > 0) await this.storage.multiRemove(goneIds.map(this.keyOf));
+    for (const [key, json] of pairs) this.measure(key, json);
+    for (const id of goneIds) this.measure(this.keyOf(id), null);
+  }
+
+  private hasNoRoom = (dive: LoggedDive) =>
+    this.isFull && syncStateOf(dive) === "synced" && !this.storedSizes.get(this.keyOf(dive.fields.id));
 
   load(): Promise<void> {
     return this.inTurn(async () => {
@@ -63,8 +94,8 @@ export class DiveShelf {
 
   unload(): Promise<void> {
     return this.inTurn(async () => {
-      this.dives.clear();
-      this.cursor = 0;
+      for (const map of [this.dives, this.onlyInMemory, this.storedSizes]) map.clear();
+      this.cursor = this.storedSize = 0;
       this.onChange([], []);
     });
   }
@@ -74,17 +105,22 @@ export class DiveShelf {
     return this.inTurn(async () => {
       const stored = await this.read(transitions.map(([id]) => this.keyOf(id)));
       const steps = transitions
-        .map(([id, next], place) => ({ id, before: stored[place], after: next(stored[place]) }))
+        .map(([id, next], place) => {
+          const before = stored[place] ?? this.onlyInMemory.get(id);
+          return { id, before, after: next(before) };
+        })
         .filter(({ id, before, after }) => before || after || this.dives.has(id));
       const kept = steps.flatMap(({ after }) => after ?? []);
       const goneIds = steps.filter(({ id, after }) => after?.fields.id !== id).map(({ id }) => id);
 
-      // On a phone both calls refuse an empty list.
-      if (kept.length > 0) {
-        await this.storage.multiSet(kept.map((dive) => [this.keyOf(dive.fields.id), JSON.stringify(dive)]));
-      }
-      if (goneIds.length > 0) await this.storage.multiRemove(goneIds.map(this.keyOf));
+      const leftOut = new Set(kept.filter(this.hasNoRoom));
+      await this.write(
+        kept.filter((dive) => !leftOut.has(dive)),
+        goneIds,
+      );
 
+      for (const { id } of steps) this.onlyInMemory.delete(id);
+      for (const dive of leftOut) this.onlyInMemory.set(dive.fields.id, dive);
       for (const dive of kept) this.dives.set(dive.fields.id, dive);
       for (const id of goneIds) this.dives.delete(id);
       this.onChange(
@@ -101,7 +137,8 @@ export class DiveShelf {
 
   moveCursor(cursor: number): Promise<void> {
     return this.inTurn(async () => {
-      await this.storage.multiSet([[this.cursorKey, String(cursor)]]);
+      // The next start must fetch again what is only in memory.
+      if (this.onlyInMemory.size === 0) await this.storage.multiSet([[this.cursorKey, String(cursor)]]);
       this.cursor = cursor;
     });
   }
