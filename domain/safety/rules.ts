@@ -31,10 +31,11 @@ export function deadlineOf({ endAt, graceMin }: Omit<Plan, "startAt">): number {
   return Date.parse(endAt) + graceMin * MINUTE_MS;
 }
 
-/** Whole minutes by which an outage held the alert back. Zero for one that went out on time. */
-export function minutesLate(session: Plan & { alertedAt: string | null }): number {
+/** Whole minutes by which an outage held the alert back, with the `waitedS` of a notice that could not be sent. */
+export function minutesLate(session: Plan & { alertedAt: string | null }, waitedS = 0): number {
   if (!session.alertedAt) return 0;
-  return Math.max(0, Math.floor((Date.parse(session.alertedAt) - deadlineOf(session)) / MINUTE_MS));
+  const sentAt = Date.parse(session.alertedAt) + waitedS * 1000;
+  return Math.max(0, Math.floor((sentAt - deadlineOf(session)) / MINUTE_MS));
 }
 
 export function lengthFault({ startAt, endAt }: Omit<Plan, "graceMin">) {

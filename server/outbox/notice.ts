@@ -9,6 +9,8 @@ export type Channel = "push" | "mail" | "message";
 
 export interface Recipient {
   deliveryId: string;
+  /** Seconds since the delivery was queued. */
+  ageS: number;
   userId: string;
   username: string;
   email: string;

@@ -12,7 +12,6 @@ export interface Delivery extends Recipient, Lane {
   subjectId: string;
   /** Counting this one. */
   attempts: number;
-  ageS: number;
   /** The recipient's deletion is pending. */
   leaving: boolean;
 }

@@ -22,7 +22,11 @@ const en = {
       `${diver} is overdue. Call them now. If there is no answer, call 112. Do not go into the water yourself. ` +
       `They were due out at ${CLOCKS.en(endAt)}.`,
   }),
-  late: (minutes: number) => `This alert is ${minutes} min late because the Nefes server was down.`,
+  late: (minutes: number) => `This alert is ${minutes} min late because of an outage at Nefes.`,
+  pastAlert: (diver: string, endAt: string) => ({
+    title: `${diver} was overdue from a dive`,
+    body: `${diver} was overdue, and the alert has since been resolved. They were due out at ${CLOCKS.en(endAt)}.`,
+  }),
   alertLink: (link: string) =>
     `See the place and what to tell 112, without signing in:\n${link}\n\n` +
     "This link is yours alone. It works for 24 hours, or until the alert is resolved.",
@@ -80,7 +84,11 @@ const tr: NoticeWords = {
       `${diver} sudan çıktığını bildirmedi. Onu hemen ara. Cevap vermezse 112'yi ara. Kendin suya girme. ` +
       `Planlanan çıkış saati: ${CLOCKS.tr(endAt)}.`,
   }),
-  late: (minutes) => `Nefes sunucusu çalışmadığı için bu uyarı ${minutes} dakika gecikti.`,
+  late: (minutes) => `Nefes'teki bir kesinti yüzünden bu uyarı ${minutes} dakika gecikti.`,
+  pastAlert: (diver, endAt) => ({
+    title: `${diver} dalıştan vaktinde dönmemişti`,
+    body: `${diver} için verilen uyarı bu arada kapandı. Planlanan çıkış saati: ${CLOCKS.tr(endAt)}.`,
+  }),
   alertLink: (link) =>
     `Dalış yerini ve 112'ye ne söyleyeceğini giriş yapmadan gör:\n${link}\n\n` +
     "Bu bağlantı yalnızca sana özel. 24 saat boyunca ya da uyarı kapanana kadar çalışır.",

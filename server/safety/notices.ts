@@ -20,6 +20,7 @@ interface Subject {
 interface SessionSubject extends Subject, Plan {
   alertedAt: string | null;
   surfacedAt: string | null;
+  endedAt: string | null;
   resolverName: string | null;
 }
 
@@ -30,15 +31,15 @@ interface SafetyNotice<About extends Subject> extends Pick<
   tone?: PushTone;
   card?: SystemCard["kind"];
   url(subject: About): string;
-  say(words: NoticeWords, subject: About): Wording;
-  mailFooter?(subject: About, to: Recipient, services: Services): string;
+  say(words: NoticeWords, subject: About, to: Recipient): Wording;
+  mailFooter?(subject: About, to: Recipient, services: Services): string | null;
 }
 
 /** Says the same on every channel. The SQL that queues a notice chooses the channels. */
 function safetyNotice<About extends Subject>(notice: SafetyNotice<About>): Notice<About> {
   const { tone, card = "info", url, say, mailFooter, ...rest } = notice;
   const wording = (subject: About, to: Recipient) => ({
-    ...say(NOTICE_WORDS[to.language], subject),
+    ...say(NOTICE_WORDS[to.language], subject, to),
     url: url(subject),
     sessionId: subject.sessionId,
   });
@@ -47,7 +48,8 @@ function safetyNotice<About extends Subject>(notice: SafetyNotice<About>): Notic
     push: (subject, to) => ({ ...wording(subject, to), tone }),
     mail(subject, to, services) {
       const { title, body } = wording(subject, to);
-      return { subject: title, text: mailFooter ? `${body}\n\n${mailFooter(subject, to, services)}` : body };
+      const footer = mailFooter?.(subject, to, services);
+      return { subject: title, text: footer ? `${body}\n\n${footer}` : body };
     },
     message: (subject, to, services, db) =>
       postSystemMessage(db, services, {
@@ -81,16 +83,21 @@ export const safetyNotices: Notice[] = [
     card: "alert",
     subjects: sessionsWhere(sql`alerted_at is not null`),
     // For a day at most, so that an alert which nobody resolves does not silence its contacts for good.
+    // Never those of a contact who is overdue too, as buddies often are together: they must hear of that.
     holdsBackPushesOf: sql`
       select c.contact_id from dive_sessions s join session_contacts c on c.session_id = s.id
-      where s.state = 'alerted' and s.alerted_at > now() - interval '24 hours'`,
+      where s.state = 'alerted' and s.alerted_at > now() - interval '24 hours'
+        and (select state from dive_sessions where user_id = c.contact_id and ended_at is null) is distinct from 'alerted'`,
     url: alertScreen,
-    say(words, session) {
+    say(words, session, to) {
+      // Its all-clear follows, and until that is read nobody must be sent to call 112.
+      if (session.endedAt) return words.pastAlert(session.name, session.endAt);
       const { title, body } = words.alert(session.name, session.endAt);
-      const lateMin = minutesLate(session);
+      const lateMin = minutesLate(session, to.ageS);
       return { title, body: lateMin > 0 ? `${body} ${words.late(lateMin)}` : body };
     },
-    mailFooter({ id }, to, services) {
+    mailFooter({ id, endedAt }, to, services) {
+      if (endedAt) return null;
       const words = NOTICE_WORDS[to.language];
       return to.emailConfirmed ? words.alertLink(alertLinkFor(services, id, to)) : words.alertInApp;
     },

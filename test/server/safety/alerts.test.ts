@@ -216,6 +216,14 @@ test("a contact's other pushes wait until the alert is resolved", async () => {
   await expect.poll(() => requestsTo(contact)).toHaveLength(1);
 });
 
+test("buddies who are each other's contact and both overdue each hear that their own alert went out", async () => {
+  const { diver, contact: buddy, id } = await runningDive(server);
+  await buddy.put(`/emergency-contacts/${diver.id}`);
+  await goOverdue(server, id);
+  await goOverdue(server, (await startDive(buddy)).id);
+  await expect.poll(() => pushesOfKind(server, buddy, "contactsAlerted")).toHaveLength(1);
+});
+
 test("suspension stops neither choosing contacts, the timer nor answering an alert", async () => {
   const { diver, contact } = await diverWithContacts(server);
   await Promise.all([server.suspend(diver), server.suspend(contact)]);

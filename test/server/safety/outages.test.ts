@@ -1,5 +1,5 @@
-import { startSmtpServer } from "@dev/smtp";
 // Real server processes, PostgreSQL, SMTP and a loopback push gateway. No alert may be lost or doubled in Messages.
+import { startSmtpServer } from "@dev/smtp";
 import { startInstall } from "@test/support/install";
 import {
   goOverdue,
@@ -23,7 +23,7 @@ const ALERT_EVERY_WAY = { messages: ["alert"], pushes: ["alert"], mails: ["alert
 const isAlert = ({ data }) => data.body.kind === "safety.alert";
 const withoutRepeats = (kinds) => kinds.filter((kind, place) => kind !== kinds[place - 1]);
 const mailKind = ({ subject }) =>
-  /is overdue/.test(subject) ? "alert" : /^All clear/.test(subject) ? "allClear" : [];
+  /overdue/.test(subject) ? "alert" : /^All clear/.test(subject) ? "allClear" : [];
 
 /** What reached a contact, in order. A push or a mail may come twice; a message may not. */
 async function heardBy(contact) {
@@ -86,7 +86,7 @@ async function tallyOfBurst(label) {
   }));
 }
 
-test("the server is killed between the state change and the send", async () => {
+test("the server is killed between the state change and the send, and the alert says that it is late", async () => {
   const dive = await quietDive();
   // Senders read accounts, and the overdue job does not.
   await install.whileBlocking("accounts", "access exclusive", async () => {
@@ -96,9 +96,13 @@ test("the server is killed between the state change and the send", async () => {
   expect(
     await query("select from deliveries where subject_id = $1 and urgent and state = 'waiting'", [dive.id]),
   ).toHaveLength(6);
+  await query("update deliveries set created_at = now() - interval '20 minutes' where subject_id = $1", [
+    dive.id,
+  ]);
   await install.runProcesses(1);
   await endLeases();
   await expectAllAlerted(dive);
+  expect(gateway.deliveredTo(dive.contact.id).find(isAlert).message).toMatch(/This alert is 2[01] min late/);
 });
 
 test("the server is killed in the middle of a burst", async () => {
@@ -177,7 +181,7 @@ test("the push gateway hangs: the push is tried again", async () => {
   await expectAllAlerted(dive);
 });
 
-test("SMTP is down: the mails follow in order when it is back", async () => {
+test("SMTP is down: the mails follow in order when it is back, and send nobody to call 112", async () => {
   const { id, diver, contact, path } = await quietDive();
   await install.smtp.stop();
   await goOverdue(install, id);
@@ -188,6 +192,9 @@ test("SMTP is down: the mails follow in order when it is back", async () => {
   install.smtp = await startSmtpServer(Number(new URL(install.smtp.url).port));
   await untilDelivered(install, id);
   expect(await heardBy(contact)).toEqual({ messages: both, pushes: both, mails: both });
+  const { text } = install.smtp.received.find(({ to }) => to === contact.email);
+  expect(text).toContain("the alert has since been resolved");
+  expect(text).not.toContain("call 112");
 });
 
 test("“I surfaced” races the deadline: no alert, or an alert and then an all-clear", async () => {

@@ -115,6 +115,23 @@ test("Extend moves the deadline and the diver's reminder, and never shortens", a
   expect(await stateOf(diver, id)).toBe("active");
 });
 
+test("Extend before the start moves only the end, and the dive still starts on time", async () => {
+  const { diver, id, path, session } = await runningDive(server, 1, { startAt: inMinutes(20) });
+  const endAt = extendedEnd(session, Date.parse(session.now));
+  expect(await diver.post(`${path}/extend`, { endAt })).toMatchObject({
+    state: "scheduled",
+    startAt: session.startAt,
+    endAt,
+  });
+  await passTime(server, id, 20);
+  await expect.poll(() => stateOf(diver, id)).toBe("active");
+  await passTime(server, id, 56);
+  await expect.poll(() => pushesOfKind(server, diver, "timeUp")).toHaveLength(1);
+  expect(await stateOf(diver, id)).toBe("active");
+  await passTime(server, id, 10);
+  await expect.poll(() => stateOf(diver, id)).toBe("alerted");
+});
+
 test("after the alert, Extend and Cancel are refused; before it, Resolve is", async () => {
   const { diver, contact, id, path } = await runningDive(server);
   expect((await contact.try.post(`${path}/resolve`)).code).toBe("not_alerted");
