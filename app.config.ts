@@ -55,6 +55,7 @@ export default {
   web: { name: "Nefes", output: "single", favicon: "./assets/images/favicon.png", themeColor: DEEP_SEA },
   plugins: [
     "expo-router",
+    "expo-background-task",
     "expo-font",
     "expo-image",
     "expo-video",

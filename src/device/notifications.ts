@@ -50,8 +50,12 @@ export async function askForNotifications(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
+/** Whether an alert would show. Android also lets its channel be switched off alone. */
 export async function notificationAccess(): Promise<"on" | "off" | "unsupported"> {
-  return (await Notifications.getPermissionsAsync()).status === "granted" ? "on" : "off";
+  if ((await Notifications.getPermissionsAsync()).status !== "granted") return "off";
+  if (Platform.OS !== "android") return "on";
+  const channel = await Notifications.getNotificationChannelAsync(PUSH_CHANNELS.loud);
+  return channel?.importance === AndroidImportance.NONE ? "off" : "on";
 }
 
 /** Apple's or Google's own token. It fails offline, and in an Android build without google-services.json. */

@@ -1,10 +1,9 @@
 import { failedWith } from "@/api/ApiError";
 import { callAs } from "@/api/call";
-import { signInLoaded, signInState } from "@/api/signIn";
 import type { Fix } from "@/device/location";
 import { serverNow, toServerTime } from "@/safety/serverClock";
-import { sendSurfaceReport } from "@/safety/timerActions";
-import { loadTimerStore, standingOf } from "@/safety/timerStore";
+import { standingOf } from "@/safety/timerStore";
+import { sendSurfaceUnattended, signedInTimer } from "@/safety/unattended";
 import { safetyApi } from "@domain/safety/api";
 import { PING_EVERY_MIN } from "@domain/safety/rules";
 
@@ -28,23 +27,22 @@ function sendPing(memberId: string, id: string, { takenAt, ...position }: Fix): 
 
 /**
  * Called often, also with no screen open. Sends a position if one is due, and says whether to go on. After
- * "I surfaced" it sends that report instead, as nothing else can while the phone is in a pocket.
+ * "I surfaced" it sends that report instead, since nothing else wakes a phone in a pocket so often.
  */
 export async function pingIfDue(takeFix: () => Promise<Fix | null>): Promise<"goOn" | "stop"> {
-  await signInLoaded;
-  const memberId = signInState.me?.id;
-  if (!memberId) return "stop";
-  const { open, unsent } = standingOf(await loadTimerStore(memberId));
+  const store = await signedInTimer();
+  if (!store) return "stop";
+  const { open, unsent } = standingOf(store);
   if (!open?.shareLocation) return "stop";
 
   const now = serverNow();
-  if (unsent && takeTurn("surface", now)) await sendSurfaceReport(memberId);
+  if (unsent && takeTurn("surface", now)) await sendSurfaceUnattended(store);
   const due = !unsent && now >= Date.parse(open.startAt) && takeTurn(open.id, now);
   const fix = due && (await takeFix());
   if (!fix) return "goOn";
 
   try {
-    await sendPing(memberId, open.id, fix);
+    await sendPing(store.memberId, open.id, fix);
     pause = { errand: open.id, until: now + PAUSE_AFTER_PING_MS };
     return "goOn";
   } catch (error) {

@@ -2,7 +2,14 @@ import { failedWith } from "@/api/ApiError";
 import { callAs } from "@/api/call";
 import { refresh } from "@/api/queryClient";
 import { serverNow, settingClock } from "@/safety/serverClock";
-import { keep, loadTimerStore, standingOf, type Due, type TimerStore } from "@/safety/timerStore";
+import {
+  keep,
+  loadTimerStore,
+  standingOf,
+  type Due,
+  type SurfaceReport,
+  type TimerStore,
+} from "@/safety/timerStore";
 import { safetyApi, type SafetyStatus } from "@domain/safety/api";
 import { extendedEnd, isOpenState } from "@domain/safety/rules";
 import type { SessionStart } from "@domain/safety/schemas";
@@ -12,7 +19,7 @@ import type { DiveSession } from "@domain/safety/session";
 const turns = { issued: 0, heard: 0 };
 
 /** The reports that are on their way now. */
-const sending = new WeakSet<object>();
+const sending = new WeakMap<SurfaceReport, Promise<void>>();
 
 async function adopt(store: TimerStore, session: DiveSession | null): Promise<void> {
   // The note may hold health data, so it is never written to the device.
@@ -51,14 +58,19 @@ function fetchSession({ memberId }: TimerStore, { id }: Due): Promise<DiveSessio
 export async function fetchStatus(memberId: string): Promise<SafetyStatus> {
   const store = await loadTimerStore(memberId);
   const turn = ++turns.issued;
-  const { open, unconfirmed } = standingOf(store);
+  const { start, cancel } = store.awaitingAnswer ? { start: null, cancel: null } : store;
   const status = await settingClock(() => callAs(memberId, safetyApi.status, {}));
-  const expected = open ?? unconfirmed;
+  const expected = standingOf(store).open ?? start;
   const session = status.session ?? (expected ? await fetchSession(store, expected) : store.session);
 
   if (turn > turns.heard) {
     turns.heard = turn;
-    await Promise.all([adopt(store, session), unconfirmed && keep(store, "start", null)]);
+    // It settles only the doubts that there were when it was asked for.
+    await Promise.all([
+      adopt(store, session),
+      start && start === store.start && keep(store, "start", null),
+      cancel && cancel === store.cancel && keep(store, "cancel", null),
+    ]);
   }
   return status;
 }
@@ -68,28 +80,38 @@ export const leavesDoubt = (error: unknown) =>
   failedWith(error, "offline", "timeout", "internal", "unavailable");
 
 /** Sent once and never queued. It is noted first, since the app may be closed before the answer comes. */
-export async function startTimer(memberId: string, body: SessionStart): Promise<void> {
+async function sendOnce(
+  memberId: string,
+  part: "start" | "cancel",
+  { id, endAt, graceMin }: Due,
+  send: () => Promise<DiveSession>,
+): Promise<void> {
   const store = await loadTimerStore(memberId);
-  store.starting = true;
-  void keep(store, "start", { id: body.id, endAt: body.endAt, graceMin: body.graceMin });
+  store.awaitingAnswer = true;
+  void keep(store, part, { id, endAt, graceMin });
   try {
-    await change(store, () => callAs(memberId, safetyApi.start, { body }));
-    await keep(store, "start", null);
+    await change(store, send);
+    await keep(store, part, null);
   } catch (error) {
-    if (!leavesDoubt(error)) await keep(store, "start", null);
+    if (!leavesDoubt(error)) await keep(store, part, null);
     throw error;
   } finally {
-    store.starting = false;
+    store.awaitingAnswer = false;
   }
+}
+
+export function startTimer(memberId: string, body: SessionStart): Promise<void> {
+  return sendOnce(memberId, "start", body, () => callAs(memberId, safetyApi.start, { body }));
+}
+
+export function cancelTimer(memberId: string, session: Due): Promise<void> {
+  const input = { params: { id: session.id } };
+  return sendOnce(memberId, "cancel", session, () => callAs(memberId, safetyApi.cancel, input));
 }
 
 export async function extendTimer(memberId: string, session: Due): Promise<void> {
   const input = { params: { id: session.id }, body: { endAt: extendedEnd(session, serverNow()) } };
   await change(await loadTimerStore(memberId), () => callAs(memberId, safetyApi.extend, input));
-}
-
-export async function cancelTimer(memberId: string, { id }: Due): Promise<void> {
-  await change(await loadTimerStore(memberId), () => callAs(memberId, safetyApi.cancel, { params: { id } }));
 }
 
 /** Stores "I surfaced" with the time of the tap, and makes the first try to send it. */
@@ -103,18 +125,22 @@ export async function reportSurfaced(memberId: string, { id, endAt, graceMin }: 
   ]);
 }
 
-/** One try. The report stays until the server has it, or says that there is no such session. */
-export async function sendSurfaceReport(memberId: string): Promise<void> {
-  const store = await loadTimerStore(memberId);
-  const report = store.surface;
-  if (!report || sending.has(report)) return;
-
-  sending.add(report);
+/** The report stays until the server has it, or says that there is no such session. */
+async function trySurface(store: TimerStore, report: SurfaceReport): Promise<void> {
   const input = { params: { id: report.id }, body: { surfacedAt: report.surfacedAt } };
-  const settled = await change(store, () => callAs(memberId, safetyApi.surface, input)).then(
+  const settled = await change(store, () => callAs(store.memberId, safetyApi.surface, input)).then(
     () => true,
     (error: unknown) => failedWith(error, "not_found"),
   );
   sending.delete(report);
   if (settled && store.surface === report) await keep(store, "surface", null);
+}
+
+/** Makes one try, or waits for the one that is under way. */
+export async function sendSurfaceReport(memberId: string): Promise<void> {
+  const store = await loadTimerStore(memberId);
+  const report = store.surface;
+  if (!report) return;
+  if (!sending.has(report)) sending.set(report, trySurface(store, report));
+  await sending.get(report);
 }

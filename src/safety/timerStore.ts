@@ -19,6 +19,8 @@ interface Kept {
   session: DiveSession | null;
   /** A Start that has had no answer. */
   start: Due | null;
+  /** A Cancel that has had no answer. */
+  cancel: Due | null;
   /** An "I surfaced" that the server does not have yet. */
   surface: SurfaceReport | null;
 }
@@ -26,12 +28,13 @@ interface Kept {
 export interface TimerStore extends Kept {
   memberId: string;
   loaded: boolean;
-  starting: boolean;
+  /** A Start or a Cancel is on its way, and not yet in doubt. */
+  awaitingAnswer: boolean;
   /** `surface` could not be written, and would not outlive the app. */
   surfaceUnsaved: boolean;
 }
 
-const PARTS = ["session", "start", "surface"] as const;
+const PARTS = ["session", "start", "cancel", "surface"] as const;
 const nameOf = (part: keyof Kept) => `safety.${part}`;
 
 const stores = new Map<string, TimerStore>();
@@ -41,9 +44,10 @@ export function timerStoreOf(memberId: string): TimerStore {
   const blank = {
     session: null,
     start: null,
+    cancel: null,
     surface: null,
     loaded: false,
-    starting: false,
+    awaitingAnswer: false,
     surfaceUnsaved: false,
   };
   const store = stores.get(memberId) ?? proxy<TimerStore>({ memberId, ...blank });
@@ -94,18 +98,19 @@ export async function keep<Part extends keyof Kept>(
 }
 
 /** Where the diver stands. A report for an earlier session never hides a timer that runs now. */
-export function standingOf({ session, start, surface, starting }: TimerStore) {
+export function standingOf({ session, start, cancel, surface, awaitingAnswer }: TimerStore) {
   const open = session && isOpenState(session.state) ? session : null;
   return {
     open,
     ended: open ? null : session,
-    unconfirmed: open || starting ? null : start,
+    unconfirmed: open || awaitingAnswer ? null : start,
+    maybeCancelled: open?.id === cancel?.id && !awaitingAnswer ? open : null,
     unsent: open && open.id !== surface?.id ? null : surface,
   };
 }
 
-/** The reports that wait on this device, of any account. */
-export async function waitingReports(): Promise<SurfaceReport[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith(nameOf("surface")));
+/** This part as the device has kept it for any account. */
+export async function keptForAnyone(part: keyof Kept): Promise<Due[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith(nameOf(part)));
   return (await AsyncStorage.multiGet(keys)).flatMap(([, saved]) => (saved ? [JSON.parse(saved)] : []));
 }

@@ -1,5 +1,6 @@
 import Body from "@/ui/Body";
 import IconButton from "@/ui/IconButton";
+import { useOverlay } from "@/ui/overlays";
 import Text from "@/ui/Text";
 import { COLUMN, GUTTER, themedSheet } from "@/ui/theme";
 import type { ReactNode } from "react";
@@ -21,6 +22,7 @@ export default function Sheet({ title, visible, onClose, onGone, children }: Pro
   const { t } = useTranslation();
   const styles = useSheet();
   const insets = useSafeAreaInsets();
+  useOverlay(visible, onClose);
   return (
     <Modal
       aria-label={title}

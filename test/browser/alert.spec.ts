@@ -19,8 +19,9 @@ test("Acceptance 8: Overdue alert", async ({ open, server }) => {
     phone: "0555 000 00 00",
     lookFor: "Orange buoy",
   });
-  const page = await open(ece, "/dives");
-  await expect(control(page, "Safe Dive")).toBeVisible();
+  const page = await open(ece, "/safe-dive");
+  await control(page, "Pick on the map").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
   const { id } = await startDive(diver, {
     startAt: inMinutes(-60),
     endAt: inMinutes(0),
@@ -41,6 +42,7 @@ test("Acceptance 8: Overdue alert", async ({ open, server }) => {
 
   await passTime(server, id, 11);
   await expect(page.getByRole("alert").filter({ hasText: `${diver.username} is overdue` })).toBeVisible();
+  await expect(page.getByRole("dialog"), "an open sheet must not cover the alert").toBeHidden();
   expect((await session()).state).toBe("alerted");
   await expect.poll(() => pushesOfKind(server, ece, "alert")).toHaveLength(1);
   await expect

@@ -97,7 +97,7 @@ test("I surfaced with no signal survives a restart and a forced sign-out, and en
   await page.reload();
 
   await control(page, "Extend 15 min").click();
-  await expect(shown(page, `The alert time is still ${clock(deadline(session))}`)).toBeVisible();
+  await expect(shown(page, `the alert time is still ${clock(deadline(session))}`)).toBeVisible();
   await inspect(page, "extend-failed");
   await control(page, "I surfaced").click();
   await expect(shown(page, "“I surfaced” is not sent")).toBeVisible();
@@ -215,12 +215,15 @@ test("a pin from the map, the note and the live location reach the server", asyn
   await inspect(watching, "watched-dive");
 });
 
-test("a browser reminds the diver at the end, and refused location does not stop the timer", async ({
+test("the timer runs through refused location and a change of time zone, and reminds the diver at the end", async ({
   open,
   server,
 }) => {
   const { diver } = await diverWithContacts(server);
-  const page = await open(diver, "/safe-dive", { timezoneId: "Asia/Tokyo" });
+  const page = await open(diver, "/safe-dive", { timezoneId: undefined });
+  const device = await page.context().newCDPSession(page);
+  const moveTo = (timezoneId) => device.send("Emulation.setTimezoneOverride", { timezoneId });
+  await moveTo("Asia/Tokyo");
   const session = await startDive(diver, { shareLocation: true });
   await page.clock.install();
   await page.routeWebSocket(/./, (socket) => socket.close());
@@ -231,9 +234,14 @@ test("a browser reminds the diver at the end, and refused location does not stop
   await page.route("**/api/**", (route) => route.abort());
   await page.reload();
   await expect(page.getByRole("timer")).toBeVisible();
+  await moveTo("Europe/Athens");
   await page.clock.fastForward(60 * MINUTE);
   await expect(page.getByRole("status").filter({ hasText: "Your dive time is up" })).toBeVisible();
   await expect(page.getByRole("timer")).toHaveText(/Alert in0\d:\d\d/);
+  await expect(
+    shown(page, `will be alerted at ${clockIn("Europe/Athens", deadline(session))}`),
+  ).toBeVisible();
+  await expect(shown(page, clockIn("Europe/Athens", session.endAt), { exact: true })).toBeVisible();
   await inspect(page, "grace");
   await page.clock.fastForward(10 * MINUTE);
   await expect(shown(page, "The alert time has passed")).toBeVisible();

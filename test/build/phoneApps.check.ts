@@ -26,6 +26,10 @@ test("on iOS it asks for four things, with reasons in both languages", () => {
   for (const { ios } of [english, turkish]) expect(Object.keys(ios).sort()).toEqual(prompts.sort());
 });
 
+test("on iOS it may work in the background, for pings and an unsent “I surfaced”", () => {
+  expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(["location", "processing"]));
+});
+
 test("on Android it asks only for what it uses", () => {
   const asked = manifest["uses-permission"].filter(({ $ }) => $["tools:node"] !== "remove");
   expect(asked.map(({ $ }) => $["android:name"].split(".").at(-1)).sort()).toEqual([

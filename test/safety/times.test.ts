@@ -1,5 +1,6 @@
 import { countdownOf, digitsOf } from "@/safety/countdown";
 import { planOf, timesLike, USUAL_TIMES } from "@/safety/plannedTimes";
+import { nearDayOf, wallClockOf } from "@/safety/wallClock";
 import { deadlineOf, startFault } from "@domain/safety/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -10,6 +11,12 @@ const local = (clock, day = 5) => new Date(`2027-07-0${day}T${clock}`);
 test("an end time after midnight falls on the next day", () => {
   const plan = planOf({ ...USUAL_TIMES, end: local("00:45") }, +local("23:30"));
   expect(plan.endAt).toBe(local("00:45", 6).toISOString());
+});
+
+test("times around midnight are written with their day", () => {
+  const days = [5, 6, 4, 7].map((day) => nearDayOf(+local("00:05", day), +local("23:30")));
+  expect(days).toEqual(["today", "tomorrow", "yesterday", undefined]);
+  expect(wallClockOf(+local("00:05"))).toBe("00:05");
 });
 
 test("an end time just before the start is refused, not moved to tomorrow", () => {

@@ -15,6 +15,11 @@ jest.mock("expo-task-manager", () => {
   const tasks = new Map();
   return { tasks, defineTask: (name, run) => tasks.set(name, run) };
 });
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.mock("expo-location", () => ({
   Accuracy: jest.requireActual("expo-location").Accuracy,
   getForegroundPermissionsAsync: jest.fn(),
@@ -29,6 +34,7 @@ jest.mock("expo-notifications", () => ({
   ...jest.requireActual("expo-notifications/build/Notifications.types"),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
@@ -52,6 +58,11 @@ beforeEach(() => {
   jest.clearAllMocks();
   Object.assign(phone, { location: GRANTED, notifications: GRANTED, tracking: null, scheduled: new Map() });
 
+  const background = jest.requireMock("expo-background-task");
+  phone.wakeUps = new Set();
+  background.registerTaskAsync.mockImplementation(async (task) => phone.wakeUps.add(task));
+  background.unregisterTaskAsync.mockImplementation(async (task) => phone.wakeUps.delete(task));
+
   const location = jest.requireMock("expo-location");
   location.getForegroundPermissionsAsync.mockImplementation(async () => phone.location);
   location.requestForegroundPermissionsAsync.mockImplementation(async () => phone.location);
@@ -63,6 +74,7 @@ beforeEach(() => {
 
   const notifications = jest.requireMock("expo-notifications");
   notifications.getPermissionsAsync.mockImplementation(async () => phone.notifications);
+  notifications.getNotificationChannelAsync.mockResolvedValue(null);
   notifications.getDevicePushTokenAsync.mockResolvedValue({ data: "token-1" });
   notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
     phone.scheduled.set(request.identifier, request),

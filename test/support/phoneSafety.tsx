@@ -28,7 +28,7 @@ export const sessionWith = (fields = {}) => ({
   note: "",
   shareLocation: false,
   alertedAt: null,
-  contacts: [],
+  contacts: [{ id: "ece", member: { id: "ece", username: "ece" } }],
   ...fields,
 });
 
@@ -38,6 +38,8 @@ export async function diverWith(session, { serverAheadMs = 0 } = {}) {
   const server = {
     session: session && { ...session, userId: me.id },
     reachable: true,
+    /** The signal goes just after the next change has arrived. */
+    losesAnswer: false,
     pingAnswer: undefined,
   };
   const stamped = (answer) => ({ ...answer, now: new Date(Date.now() + serverAheadMs).toISOString() });
@@ -51,6 +53,10 @@ export async function diverWith(session, { serverAheadMs = 0 } = {}) {
       return method === "GET" ? { items: [], nextCursor: null } : undefined;
     const type = path.split("/")[3];
     if (type) server.session = { ...afterAction(server.session, { type, ...body }), ...body };
+    if (type && server.losesAnswer) {
+      Object.assign(server, { losesAnswer: false, reachable: false });
+      throw new TypeError("Network request failed");
+    }
     return stamped(server.session);
   });
 

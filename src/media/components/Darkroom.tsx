@@ -1,4 +1,5 @@
 import IconButton from "@/ui/IconButton";
+import { useOverlay } from "@/ui/overlays";
 import Text from "@/ui/Text";
 import { SchemeContext, TAP_SIZE } from "@/ui/theme";
 import { StatusBar } from "expo-status-bar";
@@ -13,6 +14,7 @@ type Props = { name: string; caption: string; controls: ReactNode; onClose: () =
 export default function Darkroom({ name, caption, controls, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useOverlay(true, onClose);
   return (
     <Modal aria-label={name} animationType="fade" onRequestClose={onClose}>
       <SchemeContext value="dark">

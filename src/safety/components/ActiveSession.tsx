@@ -9,6 +9,7 @@ import WatchedDives from "@/safety/components/WatchedDives";
 import { refreshSafety } from "@/safety/hooks/useStatusUpkeep";
 import Body from "@/ui/Body";
 import Button from "@/ui/Button";
+import Callout from "@/ui/Callout";
 import Footer from "@/ui/Footer";
 import Section from "@/ui/Section";
 import type { DiveSession } from "@domain/safety/session";
@@ -23,6 +24,9 @@ export default function ActiveSession({ session, surfacing, onSurface }: Props) 
     <>
       <Body onRefresh={refreshSafety}>
         <OverdueNotice session={session} />
+        {session.contacts.length === 0 && (
+          <Callout announce tone="caution" title={t("active.alone")} text={t("active.aloneText")} />
+        )}
         <SeaCard>
           <CountdownRing timer={session} />
           <PlanTiles plan={session} onSea />

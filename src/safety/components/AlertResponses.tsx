@@ -1,5 +1,6 @@
 import { buzz } from "@/device/haptics";
 import { useMe } from "@/hooks/useMe";
+import { useSettled } from "@/safety/hooks/useSettled";
 import Button from "@/ui/Button";
 import Footer from "@/ui/Footer";
 import Text from "@/ui/Text";
@@ -12,6 +13,8 @@ import { StyleSheet, View } from "react-native";
 function ResponseButton({ alert, response }: { alert: DiveAlert; response: AlertResponse }) {
   const { t } = useTranslation("safety", { keyPrefix: "respond" });
   const me = useMe();
+  // An alert can come up under a finger, and a stray "I called 112" would keep the others from calling.
+  const settled = useSettled();
   const { run, busy } = useAction(safetyApi.respond, {
     refreshes: [safetyApi.alert],
     onDone: () => buzz("done"),
@@ -24,6 +27,7 @@ function ResponseButton({ alert, response }: { alert: DiveAlert; response: Alert
       label={t(response)}
       {...(given && { tone: "safe", icon: "check", spoken: t("given", { response: t(response) }) })}
       busy={busy}
+      disabled={!settled}
       onPress={() => run({ params: { sessionId: alert.id }, body: { response } })}
       style={styles.button}
     />

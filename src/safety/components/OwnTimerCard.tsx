@@ -30,8 +30,8 @@ function RunningCard({ session }: { session: DiveSession }) {
 export default function OwnTimerCard() {
   const { t } = useTranslation("safety");
   const when = useWhen();
-  const { open, unsent, unconfirmed } = useTimer();
-  const waiting = unsent ?? unconfirmed;
+  const { open, unsent, unconfirmed, maybeCancelled } = useTimer();
+  const waiting = unsent ?? unconfirmed ?? maybeCancelled;
   if (!waiting) return open && <RunningCard session={open} />;
   return (
     <FloatingCard

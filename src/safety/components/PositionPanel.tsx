@@ -1,3 +1,4 @@
+import ChartPosition from "@/map/components/ChartPosition";
 import type { Pin } from "@/map/mapProps";
 import { useHandOff } from "@/safety/hooks/useHandOff";
 import Button from "@/ui/Button";
@@ -15,15 +16,13 @@ export type NamedPin = Required<Pin>;
 export default function PositionPanel({ pin, children }: { pin: NamedPin; children?: ReactNode }) {
   const { t } = useTranslation("safety", { keyPrefix: "where" });
   const { openLink, copy } = useHandOff();
-  const copyable = (position: string, shown = position) => (
+  const copyable = (position: string, shown: ReactNode) => (
     <View style={styles.line}>
-      <Text variant="title" selectable style={[styles.words, styles.position]}>
-        {shown}
-      </Text>
+      {shown}
       <IconButton icon="copy" color="action" label={t("copy", { position })} onPress={() => copy(position)} />
     </View>
   );
-  const charted = inDegreesAndMinutes(pin);
+  const large = { variant: "title", style: styles.position } as const;
 
   return (
     <Panel role="group" aria-label={pin.label}>
@@ -34,8 +33,13 @@ export default function PositionPanel({ pin, children }: { pin: NamedPin; childr
         </Text>
       </View>
       {children}
-      {copyable(charted, charted.replace(", ", ",\n"))}
-      {copyable(inDecimalDegrees(pin))}
+      {copyable(inDegreesAndMinutes(pin), <ChartPosition {...large} position={pin} twoLines />)}
+      {copyable(
+        inDecimalDegrees(pin),
+        <Text {...large} selectable>
+          {inDecimalDegrees(pin)}
+        </Text>,
+      )}
       <Button
         look="tinted"
         size="small"
@@ -50,5 +54,5 @@ export default function PositionPanel({ pin, children }: { pin: NamedPin; childr
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 10 },
   words: { flex: 1 },
-  position: { fontSize: 26, lineHeight: 32 },
+  position: { flex: 1, fontSize: 26, lineHeight: 32 },
 });

@@ -4,7 +4,7 @@ import UnsentSurface from "@/safety/components/UnsentSurface";
 import { buzz } from "@/device/haptics";
 import { useTimer } from "@/safety/hooks/useTimer";
 import { reportSurfaced } from "@/safety/timerActions";
-import type { Due } from "@/safety/timerStore";
+import { timerStoreOf, type Due } from "@/safety/timerStore";
 import Skeleton from "@/ui/Skeleton";
 import { useState } from "react";
 
@@ -16,12 +16,12 @@ export default function SafeDive() {
   const [surfacing, setSurfacing] = useState(false);
 
   async function surface(session: Due): Promise<void> {
-    buzz("done");
     setSurfacing(true);
-    const waiting = setTimeout(() => setSurfacing(false), QUIET_WAIT_MS);
-    await reportSurfaced(memberId, session);
-    clearTimeout(waiting);
+    const quietWait = new Promise((over) => setTimeout(over, QUIET_WAIT_MS));
+    await Promise.race([reportSurfaced(memberId, session), quietWait]);
     setSurfacing(false);
+    // A diver who feels success puts the phone away, so only the server's answer earns it.
+    buzz(timerStoreOf(memberId).surface ? "caution" : "done");
   }
 
   if (!loaded) return <Skeleton />;

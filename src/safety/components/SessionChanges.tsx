@@ -1,7 +1,9 @@
 import { buzz } from "@/device/haptics";
 import { useErrorText } from "@/hooks/useErrorText";
+import { useSettled } from "@/safety/hooks/useSettled";
+import { useTimer } from "@/safety/hooks/useTimer";
 import { useWhen } from "@/safety/hooks/useWhen";
-import { cancelTimer, extendTimer } from "@/safety/timerActions";
+import { cancelTimer, extendTimer, leavesDoubt } from "@/safety/timerActions";
 import Button from "@/ui/Button";
 import Callout from "@/ui/Callout";
 import { askFirst } from "@/ui/dialogs";
@@ -9,25 +11,19 @@ import { toast } from "@/ui/toast";
 import { deadlineOf, EXTEND_MIN } from "@domain/safety/rules";
 import type { DiveSession } from "@domain/safety/session";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 const CHANGES = { extend: extendTimer, cancel: cancelTimer };
-
-/** A wet finger bounces. The second touch of a tap on Start or Extend must not put the alert off. */
-const BOUNCE_MS = 600;
 
 /** Extend and Cancel. Neither is queued: until the server confirms one, the old deadline stands. */
 export default function SessionChanges({ session }: { session: DiveSession }) {
   const { t } = useTranslation("safety", { keyPrefix: "active" });
   const errorText = useErrorText();
   const when = useWhen();
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const settling = setTimeout(() => setSettled(true), BOUNCE_MS);
-    return () => clearTimeout(settling);
-  }, []);
+  const { maybeCancelled } = useTimer();
+  // A wet finger bounces. The second touch of a tap on Start or Extend must not put the alert off.
+  const settled = useSettled();
 
   const {
     mutate,
@@ -51,17 +47,20 @@ export default function SessionChanges({ session }: { session: DiveSession }) {
     if (agreed) mutate("cancel");
   }
 
+  function troubleOf() {
+    const time = when(deadlineOf(session));
+    if (maybeCancelled) return { title: t("cancel.failed"), text: t("cancel.inDoubt", { time }) };
+    if (!error || !asked) return null;
+    const title = t(`${asked}.failed`);
+    if (asked === "extend" && leavesDoubt(error)) return { title, text: t("extend.inDoubt", { time }) };
+    return { title, text: `${errorText.ofFailure(error)} ${t("deadlineStands", { time })}` };
+  }
+
+  const trouble = troubleOf();
   const small = { look: "tinted", size: "small", disabled: !settled, style: styles.button } as const;
   return (
     <>
-      {error && asked && (
-        <Callout
-          announce
-          tone="caution"
-          title={t(`${asked}.failed`)}
-          text={`${errorText.ofFailure(error)} ${t("deadlineStands", { time: when(deadlineOf(session)) })}`}
-        />
-      )}
+      {trouble && <Callout announce tone="caution" {...trouble} />}
       <View style={styles.buttons}>
         <Button
           {...small}

@@ -4,6 +4,7 @@ import PlanTiles from "@/safety/components/PlanTiles";
 import Responders from "@/safety/components/Responders";
 import SeaCard from "@/safety/components/SeaCard";
 import Whereabouts from "@/safety/components/Whereabouts";
+import { useServerNow } from "@/safety/hooks/useServerNow";
 import { refreshSafety } from "@/safety/hooks/useStatusUpkeep";
 import { useWhen } from "@/safety/hooks/useWhen";
 import { outcomeOf } from "@/safety/sessionFacts";
@@ -17,9 +18,21 @@ import { useTranslation } from "react-i18next";
 
 type Props = { session: DiveAlert };
 
-function UnderWay({ session }: Props) {
+/** A contact with no signal gets no alert, so past the alert time they must not be told to wait for one. */
+function StandBy({ session }: Props) {
   const { t } = useTranslation("safety", { keyPrefix: "watching" });
   const when = useWhen();
+  const deadline = deadlineOf(session);
+  const time = when(deadline);
+  return useServerNow("second") > deadline ? (
+    <Callout announce tone="caution" text={t("noWord", { time })} />
+  ) : (
+    <Callout icon="bell" text={t("standBy", { time })} />
+  );
+}
+
+function UnderWay({ session }: Props) {
+  const { t } = useTranslation("safety", { keyPrefix: "watching" });
   return (
     <>
       <SeaCard>
@@ -29,7 +42,7 @@ function UnderWay({ session }: Props) {
         <CountdownRing timer={session} />
         <PlanTiles plan={session} onSea />
       </SeaCard>
-      <Callout icon="bell" text={t("standBy", { time: when(deadlineOf(session)) })} />
+      <StandBy session={session} />
       <Whereabouts session={session} />
     </>
   );

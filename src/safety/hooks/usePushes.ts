@@ -3,6 +3,7 @@ import { useOnline } from "@/api/connection";
 import { log } from "@/device/log";
 import * as notifications from "@/device/notifications";
 import { useMe } from "@/hooks/useMe";
+import { closeOverlays } from "@/ui/overlays";
 import { safetyApi } from "@domain/safety/api";
 import { useQuery } from "@tanstack/react-query";
 import { router, type Href } from "expo-router";
@@ -55,9 +56,14 @@ function usePushToken(): void {
   }, [id, online, access, checkedAt]);
 }
 
+function openTapped(path: string): void {
+  closeOverlays();
+  router.navigate(path as Href);
+}
+
 /** Sets this device up for the pushes of every feature, and opens the screen that a tapped one names. */
 export function usePushes(): void {
   usePushPermission();
   usePushToken();
-  useEffect(() => notifications.onNotificationTap((path) => router.navigate(path as Href)), []);
+  useEffect(() => notifications.onNotificationTap(openTapped), []);
 }

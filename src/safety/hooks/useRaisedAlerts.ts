@@ -1,6 +1,7 @@
 import { buzz } from "@/device/haptics";
 import { useMe } from "@/hooks/useMe";
 import { useSafetyStatus } from "@/safety/hooks/useSafetyStatus";
+import { closeOverlays } from "@/ui/overlays";
 import type { SafetyStatus } from "@domain/safety/api";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
@@ -37,6 +38,7 @@ export function useRaisedAlerts(): void {
     buzz("alarm");
     AccessibilityInfo.announceForAccessibility(next.words);
     Keyboard.dismiss();
+    closeOverlays();
     if (pathname !== next.path) router.navigate(`${next.path}?raised=1`);
   });
 

@@ -15,8 +15,8 @@ export function refreshSafety(): Promise<void> {
 }
 
 export function useStatusUpkeep(): void {
-  const { memberId, unconfirmed } = useTimer();
+  const { memberId, unconfirmed, maybeCancelled } = useTimer();
   useEffect(() => void loadTimerStore(memberId), [memberId]);
-  useSafetyStatus(unconfirmed ? ASK_EVERY_MS.unconfirmed : ASK_EVERY_MS.usual);
+  useSafetyStatus(unconfirmed || maybeCancelled ? ASK_EVERY_MS.unconfirmed : ASK_EVERY_MS.usual);
   useLiveEvent("safety.changed", () => void refreshSafety());
 }

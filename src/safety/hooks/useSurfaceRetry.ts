@@ -1,5 +1,7 @@
 import { useOnline } from "@/api/connection";
+import { log } from "@/device/log";
 import { useMe } from "@/hooks/useMe";
+import { wakeToSendSurface } from "@/safety/surfaceTask";
 import { sendSurfaceReport } from "@/safety/timerActions";
 import { timerStoreOf } from "@/safety/timerStore";
 import { useEffect } from "react";
@@ -7,9 +9,9 @@ import { useSnapshot } from "valtio";
 
 const RETRY_EVERY_MS = 5000;
 
-/** Tries a waiting "I surfaced" again and again, and at once when the connection returns. */
+/** Tries a waiting "I surfaced" again and again, at once when the connection returns, and from the background. */
 export function useSurfaceRetry(): void {
-  const { memberId, surface } = useSnapshot(timerStoreOf(useMe().id));
+  const { memberId, loaded, surface } = useSnapshot(timerStoreOf(useMe().id));
   const online = useOnline();
   useEffect(() => {
     if (!surface) return;
@@ -18,4 +20,10 @@ export function useSurfaceRetry(): void {
     const retrying = setInterval(send, RETRY_EVERY_MS);
     return () => clearInterval(retrying);
   }, [memberId, surface, online]);
+
+  const waiting = surface !== null;
+  useEffect(() => {
+    if (loaded)
+      wakeToSendSurface(waiting).catch((error: unknown) => log.warn("The background task failed", error));
+  }, [loaded, waiting]);
 }

@@ -1,6 +1,6 @@
 import { useFormats } from "@/hooks/useFormats";
 import { useServerNow } from "@/safety/hooks/useServerNow";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { nearDayOf, wallClockOf } from "@/safety/wallClock";
 import { useTranslation } from "react-i18next";
 
 /** Writes a time in the device's zone, with its day unless that is today: "14:05", "00:30 tomorrow". */
@@ -9,11 +9,9 @@ export function useWhen(): (moment: string | number) => string {
   const formats = useFormats();
   const now = useServerNow("minute");
   return (moment) => {
-    const days = differenceInCalendarDays(moment, now);
-    const time = formats.clock(moment);
-    if (days === 0) return time;
-    return Math.abs(days) > 1
-      ? formats.dayAndClock(moment)
-      : t(days > 0 ? "tomorrow" : "yesterday", { time });
+    const day = nearDayOf(moment, now);
+    if (!day) return formats.dayAndClock(moment);
+    const time = wallClockOf(moment);
+    return day === "today" ? time : t(day, { time });
   };
 }

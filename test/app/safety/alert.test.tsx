@@ -1,12 +1,14 @@
 import "@test/support/phoneMocks";
+import Darkroom from "@/media/components/Darkroom";
 import AlertView from "@/safety/components/AlertView";
-import { expect, test } from "@jest/globals";
+import { askFirst } from "@/ui/dialogs";
+import { expect, jest, test } from "@jest/globals";
 import { answerRequests } from "@test/support/app";
 import { diverWith, elapse, inMinutes, MINUTE, openApp, sessionWith } from "@test/support/phoneSafety";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { router } from "expo-router";
-import { AccessibilityInfo, Linking, Platform } from "react-native";
+import { AccessibilityInfo, Linking, Modal, Platform } from "react-native";
 
 async function alertedContact() {
   const contact = await diverWith(null);
@@ -23,8 +25,11 @@ async function alertedContact() {
     rescue: { fullName: "Ece Yıldız", phone: "+90 (555) 000 00 00", lookFor: "" },
   });
   const status = { session: null, watching: [alert], unansweredTests: [{ id: "kaan", username: "kaan" }] };
-  answerRequests(({ path }) => ({ ...(path === "/safety" ? status : alert), now: inMinutes(0) }));
-  return { contact, alert };
+  const requests = answerRequests(({ path }) => ({
+    ...(path === "/safety" ? status : alert),
+    now: inMinutes(0),
+  }));
+  return { contact, alert, requests };
 }
 
 test("an open app raises an alert once, says it to a screen reader, and lets no test cover it", async () => {
@@ -34,6 +39,27 @@ test("an open app raises an alert once, says it to a screen reader, and lets no 
   expect(router.navigate.mock.calls).toEqual([[`/alerts/${alert.id}?raised=1`]]);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("ece is overdue");
   expect(notificationAsync).toHaveBeenCalledWith("error");
+});
+
+test("a raised alert closes the camera, and answers every open question with no", async () => {
+  const { contact } = await alertedContact();
+  const closeCamera = jest.fn();
+  const answers = ["Delete the dive?", "Discard it?"].map((title) => askFirst({ title, confirm: "Yes" }));
+  await openApp(contact, <Darkroom onClose={closeCamera} />);
+  await act(async () => screen.UNSAFE_getAllByType(Modal).forEach(({ props }) => props.onDismiss?.()));
+  expect(closeCamera).toHaveBeenCalledTimes(1);
+  expect(await Promise.all(answers)).toEqual([false, false]);
+  expect(screen.queryByText("Yes")).toBeNull();
+});
+
+test("a touch as the alert comes up does not tell the others that 112 was called", async () => {
+  const { contact, alert, requests } = await alertedContact();
+  await openApp(contact, <AlertView sessionId={alert.id} raised />);
+  for (const sent of [0, 1]) {
+    fireEvent.press(screen.getByText("I called 112"));
+    await elapse(1000);
+    expect(requests.filter(({ path }) => path.endsWith("/responses"))).toHaveLength(sent);
+  }
 });
 
 test("the alert hands over to the phone's dialler and maps, and pins the plan and the phone apart", async () => {

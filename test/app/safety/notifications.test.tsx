@@ -49,6 +49,15 @@ test("with notifications off the token is withdrawn, and setup leads to the sett
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test("on Android, an alert channel that is switched off counts as no pushes", async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+  const diver = await diverWith(null);
+  await openApp(diver);
+  expect(diver.sentTo("/push-tokens").at(-1).method).toBe(Platform.OS === "android" ? "DELETE" : "POST");
+});
+
 test("a build that gets no token still sets the reminder", async () => {
   jest.spyOn(log, "warn").mockImplementation(() => {});
   Notifications.getDevicePushTokenAsync.mockRejectedValue(

@@ -11,6 +11,7 @@ import { answerRequests, refusal } from "@test/support/app";
 import { diverWith, elapse, inMinutes, MINUTE, openApp, sessionWith } from "@test/support/phoneSafety";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
+import { tasks } from "expo-task-manager";
 import { Linking, Platform } from "react-native";
 
 jest.spyOn(log, "warn").mockImplementation(() => {});
@@ -25,7 +26,7 @@ test("with no signal I surfaced is kept, offered as an SMS, and sent later with 
   const tappedAt = inMinutes(0);
   fireEvent.press(screen.getByText("I surfaced"));
   await elapse(12_000);
-  expect(notificationAsync).toHaveBeenCalledWith("success");
+  expect(notificationAsync.mock.calls).toEqual([["warning"]]);
   expect(await stored(diver, "surface")).toMatchObject({ id: diver.server.session.id, surfacedAt: tappedAt });
   expect([...phone.scheduled.values()]).toMatchObject([
     { content: { title: "“I surfaced” is still not sent" } },
@@ -41,6 +42,24 @@ test("with no signal I surfaced is kept, offered as an SMS, and sent later with 
   await elapse(5000);
   expect(diver.server.session).toMatchObject({ state: "surfaced", surfacedAt: tappedAt });
   expect([await stored(diver, "surface"), await stored(diver, "session")]).toEqual([null, null]);
+});
+
+test("the system wakes a closed app until the report is sent, and then its reminder goes", async () => {
+  const diver = await diverWith(sessionWith());
+  const app = await openApp(diver, <SafeDive />);
+  expect(phone.wakeUps.size).toBe(0);
+  diver.server.reachable = false;
+  fireEvent.press(screen.getByText("I surfaced"));
+  await elapse();
+  app.unmount();
+
+  const wake = () => Promise.all([...phone.wakeUps].map((task) => tasks.get(task)()));
+  await wake();
+  expect([phone.wakeUps.size, phone.scheduled.size]).toEqual([1, 1]);
+  diver.server.reachable = true;
+  await wake();
+  expect(diver.server.session.state).toBe("surfaced");
+  expect([phone.wakeUps.size, phone.scheduled.size]).toEqual([0, 0]);
 });
 
 test("a report that cannot be written says so, and is still sent", async () => {
