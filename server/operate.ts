@@ -1,19 +1,24 @@
 // `npm run operate -- <command>`: what an operator does from the server's shell.
-import { exitForFailure, exitWith, readEnvironment } from "@server/commandLine";
+import type { Role } from "@domain/account/member";
 import { appoint } from "@server/admin/roles";
+import { exitForFailure, exitWith, readEnvironment } from "@server/commandLine";
 import { resealColumn } from "@server/crypto/reseal";
 import { openPools } from "@server/db/pools";
 import { settingsOf } from "@server/environment";
 import { features } from "@server/features";
+import { toProblem } from "@server/http/problem";
 import { createLog } from "@server/log";
 
 const settings = settingsOf(readEnvironment());
 const { owner } = openPools(settings.databaseUrl, createLog("error"));
 
-async function makeAdmin(username: string): Promise<never> {
-  const found = await appoint(owner, username, "admin");
+async function setRole(username: string, role: Role): Promise<never> {
+  const found = await appoint(owner, username, role).catch((error: Error) => {
+    const { code, message } = toProblem(error);
+    return code === "internal" ? exitForFailure(error) : exitWith(1, message);
+  });
   if (!found) exitWith(1, `Nobody has the username ${username}. Register it in the app first.`);
-  exitWith(0, `${username} is now an admin.`);
+  exitWith(0, `${username} now has the role ${role}.`);
 }
 
 async function reseal(): Promise<never> {
@@ -30,6 +35,7 @@ async function reseal(): Promise<never> {
 }
 
 const [command, username] = process.argv.slice(2);
-if (command === "make-admin" && username) await makeAdmin(username).catch(exitForFailure);
+if (command === "make-admin" && username) await setRole(username, "admin");
+if (command === "revoke-admin" && username) await setRole(username, "member");
 if (command === "reseal") await reseal().catch(exitForFailure);
-exitWith(2, "Usage: npm run operate -- make-admin <username>", "       npm run operate -- reseal");
+exitWith(2, "Usage: npm run operate -- make-admin <username> | revoke-admin <username> | reseal");

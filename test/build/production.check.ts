@@ -135,6 +135,9 @@ test("the operator makes an admin, takes a backup, and restores it elsewhere", a
   await member.patch("/me", { bloodType: "A-", healthConsent: true });
   const video = await uploadFile(member, await videoFile({ seconds: 1 }));
   await original.shell(`npm run operate -- make-admin ${member.username}`);
+  await expect(original.shell(`npm run operate -- revoke-admin ${member.username}`)).rejects.toThrow(
+    /(last|only) admin/,
+  );
   expect((await original.shell("npm run operate -- reseal")).stdout).toContain(
     "Everything is sealed under the key k1.",
   );
