@@ -40,6 +40,8 @@ export interface RunningServer {
 }
 
 const STOP_GRACE_MS = 5000;
+/** Longer than proxies keep an idle connection, so that none sends a request just as we close it. */
+const KEEP_ALIVE_MS = 130_000;
 
 export async function startServer({
   settings,
@@ -61,12 +63,12 @@ export async function startServer({
     mailer,
     bus: await openBus(settings.databaseUrl, log),
     cipher: createKeyedCipher(settings.cipherKeys),
-    accessTokens: await createAccessTokens(signer),
+    accessTokens: createAccessTokens(signer),
     spendAllowance: createRateLimits(pools.owner, signer, settings.rateLimitFactor),
     pushSender: createPushSender(pools.alerts),
   };
 
-  const server = createServer(createApp(services, front));
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, front));
   const closeSockets = settings.duties === "jobs" ? null : await serveSockets(server, services);
   await once(server.listen(settings.port, settings.host), "listening");
   const jobs = [retentionJob, ...senderJobs(), ...features.flatMap((feature) => feature.jobs ?? [])];

@@ -14,7 +14,7 @@ export const expiredSignIns = sql`delete from sign_ins where not (${unexpired})`
 async function grant(db: Db, services: Services, bearer: Bearer, refreshToken: string): Promise<Grant> {
   await db.run(sql`update accounts set last_seen_at = now() where user_id = ${bearer.memberId}`);
   return {
-    accessToken: await services.accessTokens.issue(bearer),
+    accessToken: services.accessTokens.issue(bearer),
     refreshToken,
     user: await readMe(db, services, bearer.memberId),
   };

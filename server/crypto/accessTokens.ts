@@ -1,5 +1,5 @@
 import type { Signer } from "@server/crypto/signer";
-import { errors, jwtVerify, SignJWT } from "jose";
+import { createSigner, createVerifier, TokenError } from "fast-jwt";
 
 export interface Bearer {
   memberId: string;
@@ -7,33 +7,24 @@ export interface Bearer {
 }
 
 export interface AccessTokens {
-  issue(bearer: Bearer): Promise<string>;
+  issue(bearer: Bearer): string;
   /** Null for a token that is forged, malformed or expired. */
-  read(token: string): Promise<Bearer | null>;
+  read(token: string): Bearer | null;
 }
 
-export async function createAccessTokens(signer: Signer): Promise<AccessTokens> {
-  const secret = Buffer.from(signer.sign("key", "access tokens"), "base64url");
-  const key = await crypto.subtle.importKey("raw", secret, { name: "HMAC", hash: "SHA-256" }, false, [
-    "sign",
-    "verify",
-  ]);
+/** Checked in place. WebCrypto would queue each request behind password hashes and files, on Node's four threads. */
+export function createAccessTokens(signer: Signer): AccessTokens {
+  const key = Buffer.from(signer.sign("key", "access tokens"), "base64url");
+  const sign = createSigner({ key, algorithm: "HS256", expiresIn: "15m" });
+  const verify = createVerifier({ key, algorithms: ["HS256"], requiredClaims: ["exp"] });
   return {
-    issue: ({ memberId, signInId }) =>
-      new SignJWT({ sid: signInId })
-        .setProtectedHeader({ alg: "HS256" })
-        .setSubject(memberId)
-        .setIssuedAt()
-        .setExpirationTime("15m")
-        .sign(key),
-    async read(token) {
+    issue: ({ memberId, signInId }) => sign({ sub: memberId, sid: signInId }),
+    read(token) {
       try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, key, {
-          algorithms: ["HS256"],
-        });
-        return { memberId: payload.sub, signInId: payload.sid };
+        const { sub, sid }: { sub: string; sid: string } = verify(token);
+        return { memberId: sub, signInId: sid };
       } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
+        if (error instanceof TokenError) return null;
         throw error;
       }
     },

@@ -93,9 +93,7 @@ export function memberRoute<I extends Inputs, Answer, Prepared = undefined>(
     endpoint,
     access,
     async run(request, response, services) {
-      const bearer = await services.accessTokens.read(
-        request.get("authorization")?.replace(/^Bearer /i, "") ?? "",
-      );
+      const bearer = services.accessTokens.read(request.get("authorization")?.replace(/^Bearer /i, "") ?? "");
       if (!bearer) throw new Problem("unauthorized");
       const { memberId, signInId } = bearer;
       const input = await admit(endpoint, rules, request, memberId, services);

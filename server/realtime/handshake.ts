@@ -26,7 +26,7 @@ export async function bearerOfUpgrade(
   { accessTokens, pools }: Services,
 ): Promise<Bearer> {
   if (request.url?.split("?")[0] !== SOCKET_PATH) throw new Problem("not_found");
-  const bearer = await accessTokens.read(tokenOf(request));
+  const bearer = accessTokens.read(tokenOf(request));
   if (bearer && (await standingSignIns(pools.owner, [bearer.signInId])).size > 0) return bearer;
   throw new Problem("unauthorized");
 }
