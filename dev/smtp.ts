@@ -18,6 +18,8 @@ export async function startSmtpServer(port = 0) {
       done();
     },
   });
+  // A sender that is killed resets its connection.
+  smtp.on("error", () => undefined);
   await once(smtp.listen(port, "127.0.0.1"), "listening");
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,

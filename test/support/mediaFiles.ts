@@ -1,13 +1,5 @@
 import { drawPicture } from "@dev/samples/pictures";
-import {
-  BufferTarget,
-  EncodedPacket,
-  EncodedVideoPacketSource,
-  MovOutputFormat,
-  Mp4OutputFormat,
-  Output,
-  WebMOutputFormat,
-} from "mediabunny";
+import { drawVideo } from "@dev/samples/videos";
 import { readdir } from "node:fs/promises";
 import sharp from "sharp";
 
@@ -27,33 +19,7 @@ export async function photoFile({ seed = 0, width = 800, height = 600, orientati
   return { name: `photo-${seed}.jpg`, mimeType: "image/jpeg", buffer };
 }
 
-const CONTAINERS = { webm: WebMOutputFormat, mp4: Mp4OutputFormat, mov: MovOutputFormat };
-
-/** A video that Chromium plays as WebM. It needs no encoder: a lossy WebP picture is one VP8 key frame. */
-export async function videoFile({ seconds = 2, container = "webm", rotation = 0 } = {}) {
-  const [width, height, frameS] = [320, 240, 0.25];
-  const webp = await sharp(await drawPicture(2))
-    .resize(width, height)
-    .webp()
-    .toBuffer();
-  const frame = webp.subarray(webp.indexOf("VP8 ") + 8);
-
-  const output = new Output({ format: new CONTAINERS[container](), target: new BufferTarget() });
-  const source = new EncodedVideoPacketSource("vp8");
-  output.addVideoTrack(source, { rotation });
-  output.setMetadataTags({ comment: SECRET_SPOT });
-  await output.start();
-  const decoderConfig = { codec: "vp8", codedWidth: width, codedHeight: height };
-  for (let at = 0; at < seconds; at += frameS) {
-    await source.add(new EncodedPacket(frame, "key", at, frameS), { decoderConfig });
-  }
-  await output.finalize();
-  return {
-    name: `video.${container}`,
-    mimeType: output.format.mimeType,
-    buffer: Buffer.from(output.target.buffer),
-  };
-}
+export const videoFile = (options = {}) => drawVideo({ ...options, comment: SECRET_SPOT });
 
 export function formWith(files) {
   const form = new FormData();
