@@ -48,7 +48,10 @@ export async function findPost({ db, services }: MemberContext, postId: string):
 
 const PAGE = raw(String(FORUM_PAGE_SIZE));
 
-/** A page is a fixed range of positions, so any page of a long topic costs the same as the first. */
+/**
+ * A page is a fixed range of positions, so any page of a long topic costs the same as the first. Its end is a
+ * subselect, because row-level security keeps a sum out of an index condition.
+ */
 export async function topicPage(
   { db, services }: MemberContext,
   topicId: string,
@@ -59,7 +62,7 @@ export async function topicPage(
     select ${TOPIC_COLUMNS}, page.start, array_to_json(array(
       select post from (
         select ${POST_COLUMNS} from posts p
-        where p.topic_id = t.id and p.position >= page.start and p.position < page.start + ${PAGE}
+        where p.topic_id = t.id and p.position >= page.start and p.position < (select page.start + ${PAGE})
           and (not p.deleted or p.position = 0)
         order by p.position limit ${PAGE}
       ) post

@@ -44,8 +44,9 @@ function firstPage(scope: Sql, keys: SortKeys): Sql {
  */
 function laterPage(scope: Sql, keys: SortKeys, place: ListPlace): Sql {
   // No transaction lasts a minute, so only rows this new need the snapshot, and an index finds them.
+  // The subselect hides the time from the planner, which would otherwise plan each call anew.
   const isNew = (at: string, transaction: string) => sql`(
-    ${raw(at)} > ${place.startedAt}::timestamptz - interval '1 minute'
+    ${raw(at)} > (select ${place.startedAt}::timestamptz - interval '1 minute')
     and not pg_visible_in_snapshot(${raw(transaction)}, ${place.snapshot}::pg_snapshot))`;
   const hasMoved = isNew("t.last_post_at", "t.last_written_in");
   const pastCursor = sql`(${raw(keys.join(", "))}) < (${join(keys.map((key) => place[key]))})`;

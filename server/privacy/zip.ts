@@ -1,4 +1,3 @@
-import { ZipArchive } from "archiver";
 import { once } from "node:events";
 import type { Readable, Writable } from "node:stream";
 import { finished, pipeline } from "node:stream/promises";
@@ -13,6 +12,8 @@ export interface ZipEntry {
  * archiver would leave a file of its own open for good when the reader goes away.
  */
 export async function writeZip(entries: AsyncIterable<ZipEntry>, destination: Writable): Promise<void> {
+  // Loaded at the first export, so that the server starts sooner.
+  const { ZipArchive } = await import("archiver");
   const zip = new ZipArchive({ store: true });
   const sent = pipeline(zip, destination);
 
