@@ -3,12 +3,12 @@ import { fold } from "@domain/fold";
 import { LANGUAGES } from "@domain/language";
 import { text, uuid, z } from "@domain/schema";
 
-export const BIO_MAX_LENGTH = 300;
+const BIO_MAX_LENGTH = 300;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 15;
 
 const STAFF_WORDS =
-  /^(admin|administrator|yonetici|yonetim|moderator|mod|sistem|system|nefes|destek|support|ekibi|ekip|team|resmi|official|deletedmember|silinmisuye)+$/;
+  /^(admin|administrator|yonetici|yonetim|moderator|mod|sistem|system|nefes(app|guvenlik|safety|uyari|alarm|alert)?|destek|support|ekibi|ekip|team|resmi|official|deletedmember|silinmisuye)+$/;
 
 /** "Admin_1" and "nefes_destek" pass for staff; "derin_nefes" does not. */
 function looksLikeStaff(name: string): boolean {

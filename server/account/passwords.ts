@@ -22,8 +22,9 @@ export async function identify(db: Db, login: string, password: string): Promise
   const owner = login.includes("@")
     ? sql`select user_id from accounts where email = ${plainAddress(login)}`
     : sql`select id from users where username_fold = ${fold(login)}`;
+  // The lock keeps a sign-in with the old password from slipping past a change or a reset.
   const stored = await db.maybe<{ userId: string; hash: string }>(
-    sql`select user_id, hash from passwords where user_id = (${owner})`,
+    sql`select user_id, hash from passwords where user_id = (${owner}) for share`,
   );
   if (stored && (await verify(stored.hash, password))) return stored.userId;
   // An unknown name must take as long as a wrong password.

@@ -4,7 +4,7 @@ import { recordConsent } from "@server/account/me";
 import { setPassword } from "@server/account/passwords";
 import { sql, type Db } from "@server/db/queries";
 
-export type NewMember = Pick<Registration, "username" | "email" | "password" | "language">;
+type NewMember = Pick<Registration, "username" | "email" | "password" | "language">;
 
 /** Gives the new member's id. `db` must be the owner's. */
 export async function createMember(

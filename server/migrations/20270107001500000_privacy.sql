@@ -18,13 +18,14 @@ grant select on deletion_requests to nefes_member;
 create policy own_or_admin on deletion_requests for select
   using (user_id = (select current_member()) or (select has_role('admin')));
 
--- The mail that confirms an erasure. It cannot be a delivery, which goes with its member.
--- The row commits with the erasure, and is deleted when the mail has been sent.
-create table erasure_mails (
+-- The last mail to an address that is no longer an account's. A delivery could not reach it.
+-- The row commits with its cause, and is deleted when the mail has been sent.
+create table parting_mails (
   id uuid primary key,
+  cause text not null check (cause in ('erased', 'replaced')),
   address_sealed text not null,
   language text not null check (language in ('tr', 'en')),
   due_at timestamptz not null default now(),
   created_at timestamptz(3) not null default now()
 );
-alter table erasure_mails enable row level security;
+alter table parting_mails enable row level security;

@@ -4,6 +4,7 @@ import { endAllSignIns } from "@server/account/signIns";
 import { sql, type Db } from "@server/db/queries";
 import { Problem } from "@server/http/problem";
 import type { MemberContext } from "@server/http/route";
+import { queuePartingMail } from "@server/privacy/partingMail";
 import { publish } from "@server/realtime/publish";
 
 async function dropResetCode(db: Db, memberId: string): Promise<void> {
@@ -24,10 +25,11 @@ export async function changePassword(
 
 /** Whoever reads the old mailbox must not be able to reset the password with a code that is already there. */
 export async function changeEmail(
-  { db, member }: MemberContext,
+  { db, member, services }: MemberContext,
   { email, password }: EmailChange,
 ): Promise<void> {
   await requirePassword(db, member.id, password);
+  await queuePartingMail(db, services, member.id, "replaced");
   const changed = await db.run(sql`
     update accounts set email = ${email}, email_confirmed_at = null where user_id = ${member.id} and email <> ${email}`);
   if (!changed) throw new Problem("email_unchanged");

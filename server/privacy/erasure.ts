@@ -4,7 +4,7 @@ import type { Job } from "@server/jobs/runner";
 import { removeDiscardedFiles } from "@server/media/files";
 import type { Erasure } from "@server/personalData";
 import { declaredData } from "@server/privacy/declarations";
-import { queueErasureMail } from "@server/privacy/erasureMail";
+import { queuePartingMail } from "@server/privacy/partingMail";
 import type { Services } from "@server/services";
 
 async function isDelayed(db: Db, services: Services, memberId: string): Promise<boolean> {
@@ -24,7 +24,7 @@ async function eraseRecords(db: Db, services: Services, requestId: string): Prom
     return;
   }
 
-  await queueErasureMail(db, services, erasure.memberId);
+  await queuePartingMail(db, services, erasure.memberId, "erased");
   // A feature may build on those before it in the list, so the last goes first.
   for (const data of declaredData(services).reverse()) await data.erase?.(db, erasure, services);
   await db.run(sql`

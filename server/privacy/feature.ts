@@ -1,6 +1,6 @@
 import type { Feature } from "@server/feature";
 import { erasureJob } from "@server/privacy/erasure";
-import { ERASED_ADDRESS, erasureMailJob, undeliverableErasureMails } from "@server/privacy/erasureMail";
+import { FORMER_ADDRESS, partingMailJob, undeliverablePartingMails } from "@server/privacy/partingMail";
 import { privacyNotices } from "@server/privacy/notices";
 import { privacyData } from "@server/privacy/personalData";
 import { privacyRoutes } from "@server/privacy/routes";
@@ -8,8 +8,8 @@ import { privacyRoutes } from "@server/privacy/routes";
 export const privacyFeature: Feature = {
   routes: privacyRoutes,
   personalData: privacyData,
-  jobs: [erasureJob, erasureMailJob],
+  jobs: [erasureJob, partingMailJob],
   notices: privacyNotices,
-  retention: [undeliverableErasureMails],
-  sealedColumns: [ERASED_ADDRESS],
+  retention: [undeliverablePartingMails],
+  sealedColumns: [FORMER_ADDRESS],
 };

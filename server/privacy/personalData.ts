@@ -4,8 +4,7 @@ import type { PersonalData } from "@server/personalData";
 export const privacyData: PersonalData = {
   tables: ["deletion_requests"],
   exempt: {
-    erasure_mails:
-      "A row exists only from an erasure until its mail is sent, when there is nobody to export to.",
+    parting_mails: "A row names no member, and lasts only until its mail is sent.",
   },
   sections: {
     deletionRequests: {

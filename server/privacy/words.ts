@@ -1,3 +1,4 @@
+/** `erased` and `replaced` name nobody: a former address may have been a mistyped one, and so a stranger's. */
 export const MAILS = {
   tr: {
     passwordChanged: (name: string, link: string) => ({
@@ -12,12 +13,18 @@ export const MAILS = {
         `Merhaba ${name},\n\nHesabını silme isteğini aldık. Profilin gizlendi; verilerin ${day} tarihinde ` +
         `kalıcı olarak silinecek. Bir yönetici isteğini daha erken de işleyebilir.\n\nVazgeçtiysen ya da bunu sen istemediysen silinmeden önce giriş yap:\n${link}`,
     }),
-    erased: {
+    erased: () => ({
       subject: "Nefes hesabın silindi",
       text:
         "İsteğin üzerine Nefes hesabın ve verilerin silindi. Bu sana gönderdiğimiz son e-posta: artık adresini " +
         "de saklamıyoruz.\n\nRastgele, nefesin bol olsun.",
-    },
+    }),
+    replaced: (contact: string) => ({
+      subject: "Nefes hesabının e-posta adresi değişti",
+      text:
+        "Nefes hesabın artık başka bir e-posta adresi kullanıyor. Uyarılar ve şifre sıfırlama kodları bu adrese " +
+        `gelmeyecek.\n\nBunu sen yapmadıysan şifreni başkası biliyor demektir. Hemen bize ulaş:\n${contact}`,
+    }),
   },
   en: {
     passwordChanged: (name: string, link: string) => ({
@@ -33,11 +40,17 @@ export const MAILS = {
         `will be erased for good on ${day}, or sooner if an admin processes the request.\n\nIf you change your mind, or did not ask for this, sign in ` +
         `before then:\n${link}`,
     }),
-    erased: {
+    erased: () => ({
       subject: "Your Nefes account has been deleted",
       text:
         "As you asked, your Nefes account and its data have been erased. This is our last mail to you: we no " +
         "longer keep your address either.\n\nDive safely.",
-    },
+    }),
+    replaced: (contact: string) => ({
+      subject: "Your Nefes account has a new e-mail address",
+      text:
+        "Your Nefes account now uses another e-mail address. Alerts and password reset codes no longer come " +
+        `here.\n\nIf this was not you, someone else knows your password. Contact us now:\n${contact}`,
+    }),
   },
 };

@@ -1,4 +1,4 @@
-import { signInAgain } from "@test/support/privacy";
+import { holdLock, signInAgain } from "@test/support/privacy";
 import { PASSWORD } from "@test/support/server";
 import { serverForFile } from "@test/support/serverForFile";
 import { expect, test, vi } from "vitest";
@@ -34,7 +34,7 @@ test("a new password signs other devices out, spends a reset code and is told by
   expect(await fromMail(member, /password was changed/)).toBeDefined();
 });
 
-test("a new address needs confirming again, and nothing that was mailed to the old one works", async () => {
+test("a new address needs confirming again, the old one is told, and nothing mailed to it works", async () => {
   const member = await server.register();
   const oldProof = await proofMailedTo(member);
   await guest.post("/auth/confirm-email", oldProof);
@@ -51,6 +51,11 @@ test("a new address needs confirming again, and nothing that was mailed to the o
 
   await guest.post("/auth/confirm-email", await proofMailedTo(changed));
   expect((await member.get("/me")).emailConfirmed).toBe(true);
+
+  const parting = await fromMail(member, /.*uses another e-mail address.*/s);
+  expect(parting).toContain(server.services.settings.operator.contact);
+  for (const secret of [member.username, changed.email]) expect(parting).not.toContain(secret);
+  await expect.poll(() => server.query("select from parting_mails")).toEqual([]);
 });
 
 test("a refused change leaves the account as it was", async () => {
@@ -63,6 +68,26 @@ test("a refused change leaves the account as it was", async () => {
   const tooShort = await member.try.post("/me/password", { password: PASSWORD, newPassword: "short" });
   expect(tooShort.body.error.fields).toEqual({ newPassword: "too_short:8" });
   expect((await signInAgain(server, member)).email).toBe(member.email);
+  expect(await server.query("select from parting_mails")).toEqual([]);
+  expect(
+    server
+      .mailsTo(member)
+      .map(({ text }) => text)
+      .join(),
+  ).not.toContain("another e-mail address");
+});
+
+test("a sign-in with the old password cannot slip in while it is being changed", async () => {
+  const member = await server.register();
+  // The change stops at its last step, the mail, when it has already ended the other sign-ins.
+  const lock = await holdLock(server, "select from users where id = $1 for update", [member.id]);
+  const change = member.post("/me/password", { password: PASSWORD, newPassword: "a new password" });
+  await expect.poll(lock.waiters).toBeGreaterThanOrEqual(1);
+  const intruder = guest.try.post("/auth/login", { login: member.username, password: PASSWORD });
+  await expect.poll(lock.waiters).toBeGreaterThanOrEqual(2);
+  await lock.release();
+  await change;
+  expect((await intruder).code).toBe("wrong_login");
 });
 
 test.each(["/me/password", "/me/email", "/me/deletion-request"])("%s allows ten guesses", async (path) => {

@@ -76,7 +76,7 @@ test("only an admin lists and processes requests, and no member can write one in
     "delete from deletion_requests",
     "insert into deletion_requests (user_id, erase_posts, erase_at) values (current_member(), true, now())",
     "update users set leaving = true",
-    "select from erasure_mails",
+    "select from parting_mails",
   ]) {
     await expect(server.queryAs(admin, statement)).rejects.toThrow("permission denied");
   }

@@ -1,6 +1,6 @@
 import { createLog } from "@server/log";
 import { erasureJob } from "@server/privacy/erasure";
-import { erasureMailJob } from "@server/privacy/erasureMail";
+import { partingMailJob } from "@server/privacy/partingMail";
 import { aDive } from "@test/support/dives";
 import { storedFiles, uploadFile } from "@test/support/mediaFiles";
 import { afterWaiting, askForDeletion, holdLock, signInAgain } from "@test/support/privacy";
@@ -14,7 +14,7 @@ afterEach(() => vi.restoreAllMocks());
 const exists = async ({ id }) => (await server.query("select from users where id = $1", [id])).length === 1;
 const confirmationsTo = (member) =>
   server.mailsTo(member).filter(({ subject }) => /has been deleted|silindi/.test(subject));
-const waitingMails = () => server.query("select *, due_at > now() as leased from erasure_mails");
+const waitingMails = () => server.query("select *, due_at > now() as leased from parting_mails");
 
 async function leaver(fields) {
   const member = await server.register(fields);
@@ -105,15 +105,15 @@ test("the confirmation outlasts an SMTP outage, with its address sealed", async 
   expect(await waitingMails()).toMatchObject([{ leased: true }]);
   expect(JSON.stringify(await waitingMails())).not.toContain(member.username);
 
-  await server.query("update erasure_mails set due_at = now()");
-  await erasureMailJob.run(server.services);
+  await server.query("update parting_mails set due_at = now()");
+  await partingMailJob.run(server.services);
   await expect.poll(waitingMails).toEqual([]);
   expect(confirmationsTo(member)).toHaveLength(1);
 });
 
 test("an address that never takes the confirmation goes after three days", async () => {
   await eraseWhileMailIsDown();
-  await server.query("update erasure_mails set created_at = now() - interval '3 days 1 minute'");
+  await server.query("update parting_mails set created_at = now() - interval '3 days 1 minute'");
   await server.runRetention();
   expect(await waitingMails()).toEqual([]);
 });

@@ -60,7 +60,7 @@ describe.each([{ erasePosts: false }, { erasePosts: true }])(
       await untilAllDelivered();
 
       await admin.post(`/admin/deletion-requests/${request.id}/process`);
-      await untilNone("select from erasure_mails");
+      await untilNone("select from parting_mails");
       after = { dump: await dumpOf(server), stayer: await exportOf(other) };
     });
 

@@ -14,7 +14,7 @@ const STATED_IN = {
   sign_ins: ({ holdings }) => holdings.devices.kept,
   password_resets: ({ holdings }) => holdings.devices.kept,
   deliveries: ({ holdings }) => holdings.devices.kept,
-  erasure_mails: ({ legal }) => legal.privacy.deletion.text,
+  parting_mails: ({ legal }) => legal.privacy.deletion.text,
 };
 
 const inTurkish = (period) =>
