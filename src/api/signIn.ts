@@ -3,7 +3,7 @@ import { keepStored } from "@/device/keepStored";
 import { readSecret, removeSecret, writeSecret } from "@/device/secrets";
 import type { Grant } from "@domain/account/api";
 import type { Me } from "@domain/account/member";
-import { proxy, ref, useSnapshot } from "valtio";
+import { proxy, subscribe, useSnapshot } from "valtio";
 
 export interface Tokens {
   memberId: string;
@@ -17,6 +17,17 @@ const TOKENS_KEY = "nefes.tokens";
 export const signInState = proxy<{ me: Me | null }>({ me: null });
 
 export const signInLoaded = keepStored("nefes.signIn", signInState);
+
+// One account's answers never reach the next, also when it is another browser tab that signs in or out.
+let cachedFor: string | undefined;
+subscribe(
+  signInState,
+  () => {
+    if (signInState.me?.id !== cachedFor) queryClient.clear();
+    cachedFor = signInState.me?.id;
+  },
+  true,
+);
 
 export function useSignedIn(): Me | null {
   return useSnapshot(signInState).me as Me | null;
@@ -36,12 +47,11 @@ export function saveTokens({ user, accessToken, refreshToken }: Grant): Promise<
 
 /** The blood type is health data, so it is never written to the device. */
 export function rememberMe(me: Me): void {
-  signInState.me = ref({ ...me, bloodType: null });
+  signInState.me = { ...me, bloodType: null };
 }
 
 export async function enterAccount(grant: Grant): Promise<void> {
   await saveTokens(grant);
-  queryClient.clear();
   rememberMe(grant.user);
 }
 
@@ -49,5 +59,4 @@ export async function enterAccount(grant: Grant): Promise<void> {
 export async function leaveAccount(): Promise<void> {
   await removeSecret(TOKENS_KEY);
   signInState.me = null;
-  queryClient.clear();
 }

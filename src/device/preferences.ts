@@ -8,7 +8,7 @@ export interface Preferences {
   warningsAccepted: boolean;
 }
 
-export const preferencesState = proxy<Preferences>({
+const preferencesState = proxy<Preferences>({
   language: "device",
   appearance: "device",
   warningsAccepted: false,

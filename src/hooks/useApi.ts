@@ -2,7 +2,7 @@ import { call, type InputArgument } from "@/api/call";
 import type { Endpoint, Inputs, Paged, Sent } from "@domain/endpoint";
 import { useInfiniteQuery, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 
-export type ApiOptions<Answer> = Omit<UseQueryOptions<Answer>, "queryKey" | "queryFn">;
+type ApiOptions<Answer> = Omit<UseQueryOptions<Answer>, "queryKey" | "queryFn">;
 
 export function queryKeyOf<I extends Inputs>(endpoint: Endpoint<I>, input?: Sent<I>) {
   return [endpoint.path, input ?? {}];

@@ -48,7 +48,7 @@ function formatsIn(language: Language) {
   };
 }
 
-export type Formats = ReturnType<typeof formatsIn>;
+type Formats = ReturnType<typeof formatsIn>;
 
 export const FORMATS: Record<Language, Formats> = { tr: formatsIn("tr"), en: formatsIn("en") };
 

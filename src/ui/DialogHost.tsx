@@ -21,7 +21,8 @@ export default function DialogHost() {
     then?.();
   };
   // iOS cannot present a picker or another dialog until this one has gone.
-  const close = (then?: () => void) => (Platform.OS === "ios" ? setLeaving({ then }) : finish(then));
+  const close = (then?: () => void) =>
+    Platform.OS === "ios" ? setLeaving((first) => first ?? { then }) : finish(then);
   const sheet = { visible: !leaving, onGone: () => leaving && finish(leaving.then) };
 
   if ("actions" in dialog) {

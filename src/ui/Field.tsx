@@ -1,5 +1,6 @@
 import { useErrorText } from "@/hooks/useErrorText";
 import Icon from "@/ui/Icon";
+import { useRevealedBy } from "@/ui/reveal";
 import Text from "@/ui/Text";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
@@ -12,11 +13,12 @@ export type FieldProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** A label above a control, and its error or hint under it. */
+/** A label above a control, and its error or hint under it. An error scrolls it into sight. */
 export default function Field({ label, hint, error, style, children }: FieldProps & { children: ReactNode }) {
   const errorText = useErrorText();
+  const field = useRevealedBy(error);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={field} collapsable={false} style={[styles.field, style]}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (

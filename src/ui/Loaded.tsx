@@ -1,4 +1,4 @@
-import { failedWith } from "@/api/ApiError";
+import { failedWith, wasRefused } from "@/api/ApiError";
 import { useErrorText } from "@/hooks/useErrorText";
 import EmptyState from "@/ui/EmptyState";
 import { goBack } from "@/ui/goBack";
@@ -17,6 +17,13 @@ type Props<Data> = {
   children: (data: Data) => ReactNode;
 };
 
+/** Members type no ids, so one that the server cannot read came from a link that was cut short. */
+function cameFromBrokenLink(error: unknown): boolean {
+  return (
+    failedWith(error, "invalid") && Object.keys(error.fields).some((name) => /^(id|\w+Id|proof)$/.test(name))
+  );
+}
+
 /** Shows a query's data, or else its loading, offline or error state. */
 export default function Loaded<Data>({ query, children }: Props<Data>) {
   const { t } = useTranslation();
@@ -24,11 +31,11 @@ export default function Loaded<Data>({ query, children }: Props<Data>) {
   const { data, error, isPaused, isFetching, refetch } = query;
 
   // What was loaded earlier must not outlast the right to see it.
-  if (failedWith(error, "not_found", "forbidden")) {
+  if (failedWith(error, "not_found", "forbidden") || (data === undefined && wasRefused(error))) {
     return (
       <EmptyState
         icon="search"
-        text={errorText.ofFailure(error)}
+        text={cameFromBrokenLink(error) ? t("brokenLink") : errorText.ofFailure(error)}
         action={{ label: t("goBack"), onPress: goBack }}
       />
     );

@@ -1,4 +1,5 @@
 import OfflineBanner from "@/ui/OfflineBanner";
+import TabTitle from "@/ui/TabTitle";
 import { COLUMN, themedSheet } from "@/ui/theme";
 import TopBar, { type TopBarProps } from "@/ui/TopBar";
 import type { ReactNode } from "react";
@@ -11,6 +12,7 @@ export default function Page({ children, ...bar }: TopBarProps & { children: Rea
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: bar.tab ? 0 : insets.bottom }]}>
+      {typeof bar.title === "string" && <TabTitle screen={bar.title} />}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <TopBar {...bar} />
         <OfflineBanner />

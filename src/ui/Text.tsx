@@ -18,7 +18,7 @@ export default function Text({ variant = "body", color = "ink", centered, style,
   );
 }
 
-export const TYPE = StyleSheet.create({
+const TYPE = StyleSheet.create({
   display: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36 },
   title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONTS.semibold, fontSize: 18, lineHeight: 24 },

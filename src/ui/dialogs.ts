@@ -26,12 +26,21 @@ export type Dialog =
 /** Dialogs wait their turn; `DialogHost` shows the first. */
 export const dialogState = proxy<{ queue: Dialog[] }>({ queue: [] });
 
+const wordsOf = (dialog: Dialog) => JSON.stringify(dialog);
+
+/** False for a dialog that is already waiting, as after a double tap. */
+function enqueue(dialog: Dialog): boolean {
+  const isNew = dialogState.queue.every((waiting) => wordsOf(waiting) !== wordsOf(dialog));
+  if (isNew) dialogState.queue.push(ref(dialog));
+  return isNew;
+}
+
 /** Asks before acting. Closing the dialog is a no. */
 export function askFirst(question: Question): Promise<boolean> {
-  return new Promise((answer) => dialogState.queue.push(ref({ question, answer })));
+  return new Promise((answer) => enqueue({ question, answer }) || answer(false));
 }
 
 /** Offers a list of actions. A false in the list is left out. */
 export function offerActions(title: string, actions: (MenuAction | false)[]): void {
-  dialogState.queue.push(ref({ title, actions: actions.filter((action) => action !== false) }));
+  enqueue({ title, actions: actions.filter((action) => action !== false) });
 }

@@ -1,7 +1,8 @@
+import { guardTab } from "@/device/browserTab";
 import { askFirst } from "@/ui/dialogs";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 /** Asks before a screen with unsaved text is left. Call the result once it is saved, just before leaving. */
@@ -10,18 +11,23 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
+  const askToLeave = () =>
+    askFirst({
+      title: t("unsaved.title"),
+      text: t("unsaved.text"),
+      confirm: t("unsaved.discard"),
+      decline: t("unsaved.stay"),
+      tone: "alarm",
+    });
+
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      released.current ||
-      (await askFirst({
-        title: t("unsaved.title"),
-        text: t("unsaved.text"),
-        confirm: t("unsaved.discard"),
-        decline: t("unsaved.stay"),
-        tone: "alarm",
-      }));
-    if (leave) navigation.dispatch(data.action);
+    if (released.current || (await askToLeave())) navigation.dispatch(data.action);
   });
+
+  const guard = useEffectEvent(() =>
+    guardTab({ isInFront: () => navigation.isFocused(), mayLeave: askToLeave }),
+  );
+  useEffect(() => (unsaved ? guard() : undefined), [unsaved]);
 
   return () => {
     released.current = true;

@@ -1,4 +1,5 @@
 import { control, expect, field, inspect, shown, test } from "@test/support/browser";
+import { PHONE, SMALL_PHONE } from "@test/support/inspect";
 import { PASSWORD } from "@test/support/server";
 
 async function passWarnings(page, to) {
@@ -14,7 +15,7 @@ async function signIn(page, login, password = PASSWORD) {
 
 test("Acceptance 1: Registration into an empty app", async ({ open, server }) => {
   expect(await server.query("select from users")).toEqual([]);
-  const page = await open(null);
+  const page = await open(null, "/", { viewport: SMALL_PHONE });
   for (const warning of [
     "informational only",
     "does not replace diving training",
@@ -22,9 +23,10 @@ test("Acceptance 1: Registration into an empty app", async ({ open, server }) =>
     "Local laws apply",
     "Always dive with a partner",
   ]) {
-    await expect(shown(page, warning)).toBeVisible();
+    await expect(shown(page, warning)).toBeInViewport({ ratio: 1 });
   }
   await expect(control(page, "Register")).toBeDisabled();
+  await page.setViewportSize(PHONE);
   await inspect(page, "welcome");
   await passWarnings(page, "Register");
 
@@ -38,6 +40,17 @@ test("Acceptance 1: Registration into an empty app", async ({ open, server }) =>
 
   await field(page, "Password").fill(PASSWORD);
   await page.getByRole("checkbox", { name: /consent/ }).click();
+
+  await test.step("an error is scrolled into the little room that a keyboard leaves", async () => {
+    await page.setViewportSize({ ...SMALL_PHONE, height: 300 });
+    await field(page, "Invite code (optional)").fill("no such code");
+    await field(page, "Invite code (optional)").evaluate((input) => input.scrollIntoView({ block: "end" }));
+    await control(page, "Create account").dispatchEvent("click");
+    await expect(page.getByRole("alert").filter({ hasText: "code" })).toBeInViewport({ ratio: 1 });
+    await field(page, "Invite code (optional)").clear();
+    await page.setViewportSize(PHONE);
+  });
+
   await control(page, "Create account").click();
   await expect(shown(page, "0 points", { exact: true })).toBeVisible();
   await expect(shown(page, "Novice", { exact: true })).toBeVisible();
@@ -51,7 +64,7 @@ test("Acceptance 1: Registration into an empty app", async ({ open, server }) =>
   await inspect(page, "home-new-member");
 });
 
-test("a link opens its screen after the warnings and the sign-in, which survives a restart", async ({
+test("a link opens its screen after the warnings and the sign-in, which survives a restart and is shared by tabs", async ({
   open,
   server,
 }) => {
@@ -65,6 +78,25 @@ test("a link opens its screen after the warnings and the sign-in, which survives
   await expect(page.getByRole("tab", { name: "Messages", selected: true })).toBeVisible();
   await page.reload();
   await expect(page.getByRole("tab", { name: "Messages", selected: true })).toBeVisible();
+  await expect(page).toHaveTitle("Messages · Nefes");
+  await control(page, "Forum").click();
+  await expect(page).toHaveTitle("Nefes");
+
+  await test.step("a second tab signs out, and in as someone else", async () => {
+    const next = await server.register();
+    const tab = await page.context().newPage();
+    await tab.goto("/profile");
+    await shown(tab, "Sign out").click();
+    await control(tab.getByRole("dialog"), "Sign out").click();
+    await expect(page).toHaveTitle("Sign in · Nefes");
+    await control(page, "Back").click();
+    await expect(shown(page, "Before you start")).toBeVisible();
+
+    await signIn(tab, next.username);
+    await control(page, "Profile").click();
+    await expect(shown(page, next.username, { exact: true })).toBeVisible();
+    await expect(page.getByText(member.username)).toHaveCount(0);
+  });
 });
 
 test("a forgotten password is reset with the mailed code", async ({ open, server }) => {
@@ -89,9 +121,13 @@ test("the welcome mail's link confirms the address", async ({ open, server }) =>
   const page = await open(null, server.mailsTo(member)[0].text.match(/http\S+/)[0]);
   await expect(shown(page, "Your e-mail address is confirmed.")).toBeVisible();
   await inspect(page, "confirm-email");
+  await page.goto(page.url().split("&")[0]);
+  await expect(shown(page, "This link is incomplete.")).toBeVisible();
 });
 
-test("an unreachable server shows the offline banner on Sign in until it is back", async ({ open }) => {
+test("Sign in shows the offline banner while the server is unreachable, and a retry when it is slow", async ({
+  open,
+}) => {
   const page = await open(null);
   await passWarnings(page, "Sign in");
   await page.route("**/api/**", (route) => route.abort());
@@ -101,6 +137,16 @@ test("an unreachable server shows the offline banner on Sign in until it is back
   await inspect(page, "sign-in-offline");
   await page.unroute("**/api/**");
   await expect(shown(page, "You are offline")).toBeHidden();
+
+  await page.clock.install();
+  await page.route("**/api/auth/login", () => undefined);
+  await Promise.all([page.waitForRequest("**/api/auth/login"), control(page, "Try again").click()]);
+  await expect(control(page, "Sign in").getByRole("progressbar")).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await expect(shown(page, "taking too long")).toBeVisible();
+  await page.unroute("**/api/auth/login");
+  await control(page, "Try again").click();
+  await expect(shown(page, "password is wrong")).toBeVisible();
 });
 
 test("an expired token is refreshed, and a refused refresh returns to Sign in", async ({ open, server }) => {

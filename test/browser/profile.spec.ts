@@ -5,6 +5,13 @@ import { photoFile } from "@test/support/mediaFiles";
 const row = (page, title) => page.getByRole("button", { name: title });
 const confirm = (page, name) => control(page.getByRole("dialog"), name).click();
 
+/** `page.goBack` would wait for a navigation that the app holds back. */
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send("Page.getNavigationHistory");
+  await browser.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+}
+
 test("Acceptance 12: Invitations by rank", async ({ open, server }) => {
   const [member, admirer] = await Promise.all([server.register(), server.register()]);
   const topic = await member.post("/topics", { categoryId: 1, title: "Worth a like", body: "Hello" });
@@ -87,6 +94,8 @@ test("a member edits their photo, bio and blood type", async ({ open, server }) 
 
   await control(page, "Back").click();
   await confirm(page, "Keep editing");
+  await pressBrowserBack(page);
+  await confirm(page, "Keep editing");
   await page.getByRole("checkbox", { name: /explicitly consent/ }).click();
   await control(page, "Save").click();
   await expect(control(page, "Edit profile")).toBeVisible();
@@ -96,6 +105,13 @@ test("a member edits their photo, bio and blood type", async ({ open, server }) 
     bloodType: "0+",
     avatarUrl: expect.any(String),
   });
+
+  await control(page, "Edit profile").click();
+  await field(page, "Bio").fill("Second thoughts");
+  await pressBrowserBack(page);
+  await confirm(page, "Discard changes");
+  await expect(page).toHaveURL("/profile");
+  await expect(control(page, "Edit profile")).toBeVisible();
 });
 
 test("settings are kept, and signing out returns to Sign in", async ({ open, server }) => {

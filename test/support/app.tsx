@@ -26,8 +26,10 @@ export const ME = {
   mutedPushes: [],
 };
 
-export const signInAs = (user = ME) =>
-  enterAccount({ user, accessToken: "access-1", refreshToken: "refresh-1" });
+export async function signInAs(user = ME) {
+  await enterAccount({ user, accessToken: "access-1", refreshToken: "refresh-1" });
+  queryClient.clear();
+}
 
 /** Answers the app's requests with `answer({ method, path, body, token })`: a body, or a `refusal`. To be offline, throw. */
 export function answerRequests(answer) {

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import sharp from "sharp";
 
 export const PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 360, height: 640 };
+export const SMALL_PHONE = { width: 360, height: 640 };
 
 async function pictureAs(page, viewport, colorScheme, locale) {
   await page.setViewportSize(viewport);

@@ -12,14 +12,14 @@ const WARNINGS = [
   ["partner", "people"],
 ] as const;
 
-/** The five warnings, for the deep-sea gradient. */
-export default function SafetyWarnings() {
+/** The five warnings, for the deep-sea gradient. `compact` puts them on one card, to fit a small phone. */
+export default function SafetyWarnings({ compact }: { compact?: boolean }) {
   const { t } = useTranslation("account");
   const styles = useSheet();
   return (
-    <View style={styles.list}>
+    <View style={compact ? [styles.card, styles.compact] : styles.list}>
       {WARNINGS.map(([warning, icon]) => (
-        <View key={warning} accessible style={styles.warning}>
+        <View key={warning} accessible style={[styles.warning, !compact && styles.card]}>
           <Icon name={icon} color="onSea" size={26} />
           <View style={styles.words}>
             <Text variant="strong" color="onSea">
@@ -37,13 +37,8 @@ export default function SafetyWarnings() {
 
 const useSheet = themedSheet((colors) => ({
   list: { gap: 8 },
-  warning: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 14,
-    padding: 14,
-    borderRadius: 16,
-    backgroundColor: colors.seaGlass,
-  },
+  warning: { flexDirection: "row", alignItems: "center", gap: 14 },
+  card: { padding: 14, borderRadius: 16, backgroundColor: colors.seaGlass },
+  compact: { gap: 14 },
   words: { flex: 1, gap: 2 },
 }));

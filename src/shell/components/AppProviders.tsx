@@ -3,6 +3,7 @@ import { watchConnection } from "@/api/watchConnection";
 import { useAppearance } from "@/shell/hooks/useAppearance";
 import { useStartUp } from "@/shell/hooks/useStartUp";
 import DialogHost from "@/ui/DialogHost";
+import TabTitle from "@/ui/TabTitle";
 import { PALETTES, SchemeContext } from "@/ui/theme";
 import ToastHost from "@/ui/ToastHost";
 import { QueryClientProvider } from "@tanstack/react-query";
@@ -24,6 +25,7 @@ export default function AppProviders({ children }: { children: ReactNode }) {
   return (
     <QueryClientProvider client={queryClient}>
       <SchemeContext value={scheme}>
+        <TabTitle />
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
         <ThemeProvider value={NAVIGATION_THEMES[scheme]}>{children}</ThemeProvider>
         <DialogHost />
