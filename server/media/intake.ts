@@ -40,8 +40,9 @@ async function storePhoto(folder: string, file: Received): Promise<Facts> {
 
 async function storeVideo(folder: string, file: Received, poster?: Received): Promise<Facts> {
   const paths = { from: file.path, to: join(folder, "full") };
-  const facts = await runInWorker<VideoFacts>("server/media/video.worker.js", paths);
+  const facts = await runInWorker<VideoFacts | "unsupported_codec">("server/media/video.worker.js", paths);
   if (!facts || (poster && (await judge(poster)) !== "photo")) throw new Problem("unsupported_media");
+  if (facts === "unsupported_codec") throw new Problem(facts);
   if (isTooLong(facts.durationS)) throw new Problem("video_too_long");
   await storeThumbnail(folder, poster?.path ?? (await plainPoster()));
   return facts;

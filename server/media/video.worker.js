@@ -60,7 +60,7 @@ async function copyTracks(input, output) {
  * Copies the picture and the sound, without decoding them, and leaves behind the tags and the other tracks in
  * which cameras record a position. Null for a file that is not a whole video.
  * @param {{ from: string, to: string }} paths
- * @returns {Promise<VideoFacts | null>}
+ * @returns {Promise<VideoFacts | "unsupported_codec" | null>}
  */
 export default async function copyWithoutMetadata({ from, to }) {
   const file = await open(to, "w");
@@ -68,7 +68,9 @@ export default async function copyWithoutMetadata({ from, to }) {
   try {
     const picture = await input.getPrimaryVideoTrack();
     const format = (await input.getFormat()) === WEBM ? new WebMOutputFormat() : new Mp4OutputFormat();
-    if (!picture || !(await copyTracks(input, new Output({ format, target: writingTo(file) })))) return null;
+    if (!picture) return null;
+    if (!(await copyTracks(input, new Output({ format, target: writingTo(file) }))))
+      return "unsupported_codec";
 
     // Measured from the frames that were copied, since a header can state any length.
     const durationS = await copy.computeDuration();

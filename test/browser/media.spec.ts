@@ -4,6 +4,21 @@ import { aDive } from "@test/support/dives";
 import { photoFile, videoFile } from "@test/support/mediaFiles";
 import sharp from "sharp";
 
+/** Two fingers, each this far from the middle of the screen. */
+async function pinch(page, from, to) {
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, offsets) =>
+    device.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
+    });
+  for (let step = 0; step <= 10; step++) {
+    const reach = from + ((to - from) * step) / 10;
+    await touch(step === 0 ? "touchStart" : "touchMove", [-reach, reach]);
+  }
+  await touch("touchEnd", []);
+}
+
 test("photos and a video come from the library and the camera, and open in the viewer", async ({
   server,
   open,
@@ -46,6 +61,11 @@ test("photos and a video come from the library and the camera, and open in the v
     await expect.poll(photoWidth, { timeout: 2000 }).toBe(390);
   }).toPass();
 
+  await pinch(page, 30, 150);
+  await expect.poll(photoWidth).toBeGreaterThan(780);
+  await pinch(page, 180, 15);
+  await expect.poll(photoWidth).toBe(390);
+
   await page.mouse.move(60, 400);
   await page.mouse.down();
   await page.mouse.move(330, 400, { steps: 8 });
@@ -63,11 +83,7 @@ test("photos and a video come from the library and the camera, and open in the v
   await page.keyboard.press("Escape");
   await expect(page.getByRole("dialog")).toHaveCount(0);
 
-  // The dive is stored on the device with its links, which run out.
-  await page.evaluate(() => {
-    for (const [key, value] of Object.entries(localStorage))
-      localStorage.setItem(key, value.replace(/expires=\d+/g, "expires=1"));
-  });
+  // The dive is stored on the device without its links.
   await page.reload();
   await expect(control(page, "Open: Photo 3").locator("img")).toHaveJSProperty("naturalWidth", 720);
 });

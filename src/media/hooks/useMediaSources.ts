@@ -39,8 +39,10 @@ export function useMediaSources(item: MediaItem): { full?: Source; preview?: Sou
   }
   const media = (isStale && renewed.data) || item;
   if (renewed.isFetching && runsOut(media)) return {};
-  return {
-    full: { uri: SERVER_URL + media.url, cacheKey: `${item.id}.full` },
-    preview: { uri: SERVER_URL + media.thumbnailUrl, cacheKey: `${item.id}.thumbnail` },
-  };
+  // A stored dive has no links. The bare server address would answer with a page, to be cached as the picture.
+  const source = (variant: string, link: string) => ({
+    uri: SERVER_URL + (link || `/api/media/${item.id}/${variant}`),
+    cacheKey: `${item.id}.${variant}`,
+  });
+  return { full: source("full", media.url), preview: source("thumbnail", media.thumbnailUrl) };
 }

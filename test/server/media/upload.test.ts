@@ -78,11 +78,18 @@ async function videoClaimingOneSecond() {
   return { buffer };
 }
 
+async function videoInOldCodec() {
+  const file = await videoFile({ container: "mp4" });
+  file.buffer.write("mp4v", file.buffer.indexOf("vp08"));
+  return file;
+}
+
 test.each([
   ["a photo past 10 MB", "photo_too_large", async () => padded(await photoFile(), 10 * MB + 1)],
   ["a video past 100 MB", "video_too_large", async () => padded(await videoFile(), 100 * MB + 1)],
   ["a video of 61 s", "video_too_long", () => videoFile({ seconds: 61 })],
   ["a long video with a forged header", "video_too_long", videoClaimingOneSecond],
+  ["an MPEG-4 Part 2 video", "unsupported_codec", videoInOldCodec],
   ["81 megapixels", "too_many_pixels", async () => ({ buffer: await blank(9000, 9000).jpeg().toBuffer() })],
   ["half a photo", "unsupported_media", async () => cutOff(await photoFile())],
   [
