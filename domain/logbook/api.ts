@@ -5,7 +5,7 @@ import type { DiveProfile } from "@domain/logbook/profile";
 import { MB } from "@domain/media/limits";
 import { byId, text, z } from "@domain/schema";
 
-export const IMPORT_LIMITS = { bytes: 25 * MB, dives: 10_000, rows: 100_000 };
+export const IMPORT_LIMITS = { bytes: 25 * MB, dives: 10_000, rows: 100_000, faultyRows: 2000 };
 
 /** Why one row of a spreadsheet, or one file of a ZIP, is left out. */
 export interface ImportProblem {

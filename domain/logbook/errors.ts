@@ -1,6 +1,7 @@
 export const logbookErrors = {
   import_too_large: [413, "A file can be 25 MB at most, and a ZIP can unpack to no more. Split it."],
   import_too_long: [413, "A file can hold 10,000 dives and 100,000 rows at most. Split it."],
+  import_too_faulty: [422, "More than 2,000 rows have a problem, so no dive is taken. Fix them first."],
   import_damaged: [422, "The file is cut off or damaged. Save or export it again."],
   import_not_utf8: [
     422,

@@ -1,8 +1,9 @@
-import { fold } from "@domain/fold";
 import type { ImportReport } from "@domain/logbook/api";
+import { marksOf, newDiveTest, type MarkedDive } from "@domain/logbook/recognition";
 import type { Db } from "@server/db/queries";
 import { lockDiveLog, storeDives } from "@server/dives/store";
 import type { Findings, FoundDive } from "@server/logbook/findings";
+import { paced } from "@server/logbook/paced";
 import { knownDives, storeSources, type KnownDive } from "@server/logbook/queries";
 import { getDistance } from "geolib";
 import { hash } from "node:crypto";
@@ -11,34 +12,22 @@ const SAME_PLACE_M = 500;
 const METRES_PER_DEGREE = 110_000;
 const REPORTED_PROBLEMS = 200;
 
-/** By the clock at the site and to the minute, which survive another time zone and a spreadsheet program. */
-function fingerprintOf(dive: FoundDive | KnownDive): string {
-  const minute = dive.date.slice(0, "yyyy-MM-ddTHH:mm".length);
-  // With no time of day, it takes the other fields to tell two dives of one day apart.
-  const rest = minute.endsWith("T00:00") && [
-    dive.lat,
-    dive.lng,
-    dive.waterTempC,
-    dive.visibilityM,
-    dive.notes,
-  ];
-  const marks = [minute, dive.durationMin, dive.maxDepthM, fold(dive.locationName), rest];
-  return hash("sha256", JSON.stringify(marks), "base64url");
-}
+const fingerprintOf = (dive: MarkedDive) => hash("sha256", marksOf(dive), "base64url");
 
-/** A dive in the log stands for one dive of the file, either as it is now or as it was imported. */
-function notYetLogged(found: FoundDive[], log: KnownDive[]): FoundDive[] {
-  const logged = new Map<string | null, number>();
-  for (const dive of log) {
-    for (const print of new Set([fingerprintOf(dive), dive.fingerprint]))
-      logged.set(print, (logged.get(print) ?? 0) + 1);
+/** A dive in the log is known both as it is now and as it was imported. */
+async function notYetLogged(found: FoundDive[], log: KnownDive[]) {
+  const known: string[] = [];
+  for await (const dive of paced(log)) {
+    const current = fingerprintOf(dive);
+    known.push(...new Set([current, dive.fingerprint ?? current]));
   }
-  return found.filter((dive) => {
-    const print = fingerprintOf(dive);
-    const unmatched = logged.get(print) ?? 0;
-    logged.set(print, unmatched - 1);
-    return unmatched <= 0;
-  });
+  const isNew = newDiveTest(known);
+  const fresh: (FoundDive & { fingerprint: string })[] = [];
+  for await (const dive of paced(found)) {
+    const fingerprint = fingerprintOf(dive);
+    if (isNew(fingerprint)) fresh.push({ ...dive, fingerprint });
+  }
+  return fresh;
 }
 
 /** The name of the member's nearest place, for a watch file, which has only a position. */
@@ -58,8 +47,8 @@ export async function importDives(db: Db, findings: Findings, preview: boolean):
   const { dives, problems, ignoredColumns = [] } = findings;
   if (!preview) await lockDiveLog(db);
   const log = await knownDives(db);
-  const fresh = notYetLogged(dives, log);
-  const items = fresh.map(({ profile, ...dive }) => ({
+  const fresh = await notYetLogged(dives, log);
+  const items = fresh.map(({ profile, fingerprint, ...dive }) => ({
     ...dive,
     locationName: dive.locationName || (findings.fromWatch ? placeNear(dive, log) : ""),
     hasProfile: profile !== undefined,
@@ -69,7 +58,7 @@ export async function importDives(db: Db, findings: Findings, preview: boolean):
     await storeDives(db, items, { imported: true });
     await storeSources(
       db,
-      fresh.map((dive) => ({ id: dive.id, fingerprint: fingerprintOf(dive), profile: dive.profile })),
+      fresh.map(({ id, fingerprint, profile }) => ({ id, fingerprint, profile })),
     );
   }
   return {

@@ -1,10 +1,11 @@
 import type { DiveFields } from "@domain/dives/schemas";
 import type { Language } from "@domain/language";
 import type { DiveProfile } from "@domain/logbook/profile";
+import type { MarkedDive } from "@domain/logbook/recognition";
 import { sql, type Db } from "@server/db/queries";
 import { DIVE_FIELDS } from "@server/dives/queries";
 
-export interface KnownDive extends Omit<DiveFields, "id" | "catches" | "descentCount" | "longestDescentS"> {
+export interface KnownDive extends MarkedDive {
   fingerprint: string | null;
 }
 

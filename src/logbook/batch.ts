@@ -1,6 +1,7 @@
 import { ApiError, failedWith } from "@/api/ApiError";
 import { upload } from "@/api/upload";
 import { IMPORT_LIMITS, logbookApi, type ImportReport } from "@domain/logbook/api";
+import { marksOf, newDiveTest } from "@domain/logbook/recognition";
 import type { DocumentPickerAsset } from "expo-document-picker";
 import { getCalendars } from "expo-localization";
 
@@ -42,10 +43,23 @@ export async function sendFiles(files: DocumentPickerAsset[], sending: Sending):
   return outcomes;
 }
 
-export function totalsOf(outcomes: FileOutcome[]) {
+/** The server previews each file alone, so it cannot see that an earlier file holds the same dive. */
+function withoutRepeats(reports: ImportReport[]): ImportReport["items"] {
+  const earlier: string[] = [];
+  return reports.flatMap(({ items }) => {
+    const isNew = newDiveTest(earlier);
+    const fresh = items.filter((dive) => isNew(marksOf(dive)));
+    earlier.push(...fresh.map(marksOf));
+    return fresh;
+  });
+}
+
+export function totalsOf(outcomes: FileOutcome[], preview: boolean) {
+  const reports = outcomes.flatMap(({ report }) => report ?? []);
+  const dives = preview ? withoutRepeats(reports) : reports.flatMap(({ items }) => items);
   return {
-    dives: outcomes.flatMap(({ report }) => report?.items ?? []),
-    skipped: outcomes.reduce((sum, { report }) => sum + (report?.skipped ?? 0), 0),
+    dives,
+    skipped: reports.reduce((sum, { items, skipped }) => sum + items.length + skipped, 0) - dives.length,
     problems: outcomes.reduce((sum, { report }) => sum + (report?.problemCount ?? 1), 0),
   };
 }

@@ -66,6 +66,7 @@ test("each fault is named by its file and row, and the sound dives still come in
   const page = await open(await server.register(), "/logbook");
   await choose(page, {
     "2025 yaz sezonu zıpkın avı kayıtları (son hali).csv": TURKISH_SHEET.replace("0,7", "yarım"),
+    "kopya.csv": "Tarih;Yer;Süre;Derinlik\n21.06.2025 18:00;ŞİLE;45;8\n",
     "run.fit": fitFile({ sport: "running" }),
     "cut.fit": fitFile().subarray(0, 900),
     "old.csv": Buffer.from("Tarih;S\xfcre", "latin1"),

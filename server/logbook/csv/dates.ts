@@ -8,12 +8,19 @@ const MONTH_NAMES = LANGUAGES.flatMap((language) => {
   return Array.from({ length: 12 }, (_, month) => fold(format(new Date(2000, month, 15))));
 });
 
+const WEEKDAY_NAMES = LANGUAGES.flatMap((language) => {
+  const { format } = new Intl.DateTimeFormat(language, { weekday: "long" });
+  return Array.from({ length: 7 }, (_, day) => fold(format(new Date(2000, 0, 1 + day))));
+});
+const WEEKDAY = new RegExp(`\\b(${WEEKDAY_NAMES.join("|")})\\b,?`);
+
 const DAY_SHAPES = [
   /^(?<year>\d{4})[-./](?<month>\d\d?)[-./](?<day>\d\d?)(?!\d)/,
   /^(?<day>\d\d?)[-./ ] ?(?<month>\d\d?|[a-z]{3,9})[-./, ] ?(?<year>\d{4}|\d\d)(?![\d:])/,
   /^(?<month>[a-z]{3,9})\.? (?<day>\d\d?),? (?<year>\d{4})(?!\d)/,
 ];
-const CLOCK = /^(?<hour>\d\d?)[:.](?<minute>\d\d)(?:[:.](?<second>\d\d(?:\.\d{1,9})?))? ?(?<half>am|pm)?/;
+const CLOCK =
+  /^(?<hour>\d\d?)[:.](?<minute>\d\d)(?:[:.](?<second>\d\d(?:\.\d{1,9})?))? ?(?:(?<am>am|oo)|(?<pm>pm|os))?/;
 const OFFSET = /^(?:utc|gmt)? ?(?<sign>[+-])(?<hours>\d\d?):?(?<minutes>[0-5]\d)?$/;
 
 const twoDigits = (value: string | number) => String(value).padStart(2, "0");
@@ -42,12 +49,12 @@ function readDay(text: string) {
  * another shape. Whether the day and the time exist is for the dive's schema to say.
  */
 export function readDate(written: string, timeZone: string): string | null {
-  const found = readDay(fold(written).replace(/\s+/g, " ").trim());
+  const found = readDay(fold(written).replace(WEEKDAY, "").replace(/\s+/g, " ").trim());
   if (!found) return null;
   const { year, month, day, rest } = found;
 
-  const { hour: shown = "0", minute = "00", second = "00", half } = CLOCK.exec(rest)?.groups ?? {};
-  const hour = half ? (Number(shown) % 12) + (half === "pm" ? 12 : 0) : Number(shown);
+  const { hour: shown = "0", minute = "00", second = "00", am, pm } = CLOCK.exec(rest)?.groups ?? {};
+  const hour = am || pm ? (Number(shown) % 12) + (pm ? 12 : 0) : Number(shown);
   const stated = rest.replace(CLOCK, "").trim();
   const offset = stated
     ? readOffset(stated)
@@ -66,10 +73,12 @@ function leadingPair(written: string): [number, number] {
  * An American spreadsheet writes 4 July as 7/4/2026. Such dates are read day first only if the file is Turkish
  * or another of its dates proves that order, and none proves the opposite.
  */
-export function ambiguousDates(dates: string[], isTurkish: boolean): Set<string> {
+export function isDayFirst(dates: string[], isTurkish: boolean): boolean {
   const pairs = dates.map(leadingPair);
-  const isDayFirst =
-    (isTurkish || pairs.some(([first]) => first > 12)) && !pairs.some(([, second]) => second > 12);
-  const readsTwoWays = ([first, second]: [number, number]) => first <= 12 && first !== second;
-  return new Set(isDayFirst ? [] : dates.filter((date) => readsTwoWays(leadingPair(date))));
+  return (isTurkish || pairs.some(([first]) => first > 12)) && !pairs.some(([, second]) => second > 12);
+}
+
+export function readsTwoWays(date: string): boolean {
+  const [first, second] = leadingPair(date);
+  return first <= 12 && first !== second;
 }

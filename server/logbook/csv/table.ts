@@ -2,9 +2,9 @@ import { IMPORT_LIMITS } from "@domain/logbook/api";
 import { COLUMNS, meaningOf, namesIn, type ColumnName, type Meaning } from "@server/logbook/csv/columns";
 import { lettersOf } from "@server/logbook/csv/units";
 import { FileRefusal } from "@server/logbook/findings";
+import { paced } from "@server/logbook/paced";
 import { CsvError, parse, type Info } from "csv-parse";
 import { Readable } from "node:stream";
-import { setImmediate as letOthersRun } from "node:timers/promises";
 
 export interface TableRow {
   number: number;
@@ -21,13 +21,12 @@ export interface Table {
 const DELIMITERS = [",", ";", "\t", "|"];
 const REQUIRED: ColumnName[] = ["date", "durationMin", "maxDepthM"];
 const HEADER_WITHIN_ROWS = 50;
-const CHUNK_BYTES = 32 * 1024;
+const HEADER_WITHIN_BYTES = 32 * 1024;
+const CHUNK_BYTES = 4 * 1024;
 
-/** In pieces, so that a long file does not hold up an alert. */
-async function* inChunks(bytes: Buffer) {
-  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+function* inChunks(bytes: Buffer, hasEnough: () => boolean) {
+  for (let at = 0; at < bytes.length && !hasEnough(); at += CHUNK_BYTES) {
     yield bytes.subarray(at, at + CHUNK_BYTES);
-    await letOthersRun();
   }
 }
 
@@ -37,7 +36,6 @@ async function splitRows(bytes: Buffer, delimiter: string, limit: number) {
   const numberOf = (info: Pick<Info, "records" | "empty_lines">) => info.records + info.empty_lines;
   const parser = parse({
     delimiter,
-    to: limit,
     bom: true,
     ltrim: true,
     record_delimiter: ["\r\n", "\n", "\r"],
@@ -49,16 +47,20 @@ async function splitRows(bytes: Buffer, delimiter: string, limit: number) {
     max_record_size: 64 * 1024,
     on_record(record, info) {
       const cells = record.map((cell) => cell.replaceAll("\u00a0", " ").trim());
-      if (cells.some(Boolean)) rows.push({ number: numberOf(info), cells });
+      if (info.records <= limit && cells.some(Boolean)) rows.push({ number: numberOf(info), cells });
       return null;
     },
   });
+  // The parser's own `to` ends it while chunks are still on their way.
+  const isPastLimit = () => parser.info.records > limit;
   try {
-    await Readable.from(inChunks(bytes)).pipe(parser).toArray();
-    return { rows, reachedLimit: parser.info.records >= limit };
+    await Readable.from(paced(inChunks(bytes, isPastLimit)))
+      .pipe(parser)
+      .toArray();
+    return { rows, isTooLong: isPastLimit() };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return { rows, brokenRow: numberOf(parser.info) + 1 };
+    return { rows, isTooLong: isPastLimit(), brokenRow: numberOf(parser.info) + 1 };
   }
 }
 
@@ -66,8 +68,8 @@ async function splitRows(bytes: Buffer, delimiter: string, limit: number) {
 async function findHeader(bytes: Buffer) {
   let best = { delimiter: ",", header: { number: 0, cells: [""] }, known: 0 };
   for (const delimiter of DELIMITERS) {
-    for (const header of (await splitRows(bytes.subarray(0, CHUNK_BYTES), delimiter, HEADER_WITHIN_ROWS))
-      .rows) {
+    const { rows } = await splitRows(bytes.subarray(0, HEADER_WITHIN_BYTES), delimiter, HEADER_WITHIN_ROWS);
+    for (const header of rows) {
       const known = header.cells.filter(meaningOf).length;
       if (known > best.known) best = { delimiter, header, known };
     }
@@ -111,9 +113,12 @@ export async function readTable(bytes: Buffer): Promise<Table> {
   const titles = header.cells;
   const columns = columnsOf(titles);
 
-  const all = await splitRows(bytes, delimiter, IMPORT_LIMITS.rows + 1);
-  if (all.reachedLimit) throw new FileRefusal("import_too_long");
-  const rows = all.rows.filter((row) => row.number > header.number && !isCaption({ columns }, row));
+  const all = await splitRows(bytes, delimiter, IMPORT_LIMITS.rows);
+  if (all.isTooLong) throw new FileRefusal("import_too_long");
+  const rows: TableRow[] = [];
+  for await (const row of paced(all.rows)) {
+    if (row.number > header.number && !isCaption({ columns }, row)) rows.push(row);
+  }
   const row = all.brokenRow ?? cutOffRow(bytes, rows, titles.length);
   if (row) throw new FileRefusal("import_damaged", { row });
   return { delimiter, titles, columns, rows };

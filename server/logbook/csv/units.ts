@@ -27,6 +27,8 @@ export const MINUTES = units({
 export const SECONDS = units({ "s sec seconds sn saniye": same });
 export const CELSIUS = units({ "c celsius derece": same, f: (degrees) => roundTo(1, (degrees - 32) / 1.8) });
 export const KILOGRAMS = units({
+  // With no unit, 850 is more likely grams.
+  "": (weight) => (weight < 100 ? weight : NaN),
   "kg kilo": same,
   // "1.250 g" has a thousands mark, and must not pass for a gram and a quarter.
   "g gr gram": (grams) => (Number.isInteger(grams) && grams >= 20 ? grams / 1000 : NaN),
@@ -47,12 +49,17 @@ function readClock(cell: string, measure: Units): number {
 }
 
 const MEASURE = /^(?<figure>[-+−]?[\d.,]+)(?<exponent>e[-+]?\d+)?[\s°º]*(?<unit>[a-z]*)\.?$/;
-const NOT_KNOWN = /^([-–—?]*|n\/?a|null|none|yok)$/i;
+const HOURS_AND_MINUTES = /^(\d\d?) ?(?:h|hr|hours?|sa|saat) ?(\d\d?) ?(?:m|mins?|minutes?|dk|dakika)?$/;
+
+/** What people write where they have nothing to enter. */
+export const NOT_KNOWN = /^([-–—?]*|n\/?a|null|none|yok|boş)$/i;
 
 /** A cell's number in the log's unit. Its own unit beats the header's. Null if it is empty, NaN if unreadable. */
 export function readMeasure(cell: string, measure: Units, headerUnit: string): number | null {
   if (NOT_KNOWN.test(cell)) return null;
   if (/^\d{1,2}(:[0-5]\d){1,2}$/.test(cell)) return readClock(cell, measure);
+  const [, hours, minutes] = (measure === MINUTES && HOURS_AND_MINUTES.exec(fold(cell))) || [];
+  if (hours) return Number(hours) * 60 + Number(minutes);
   const { figure = "", exponent, unit } = MEASURE.exec(fold(cell))?.groups ?? {};
   const value = exponent ? Number(figure.replace(",", ".") + exponent) : readDecimal(figure);
   return measure.get(unit || headerUnit)?.(value ?? NaN) ?? NaN;

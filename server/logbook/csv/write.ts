@@ -3,19 +3,16 @@ import type { DiveFields } from "@domain/dives/schemas";
 import type { Language } from "@domain/language";
 import { CATCH_COLUMNS, COLUMNS, DIVE_COLUMNS, namesIn } from "@server/logbook/csv/columns";
 import { guardText } from "@server/logbook/csv/formulas";
+import { paced } from "@server/logbook/paced";
 import { stringify } from "csv-stringify";
 import { Readable } from "node:stream";
-import { setImmediate as letOthersRun } from "node:timers/promises";
-
-const DIVES_AT_A_TIME = 100;
 
 const { time: _writtenWithDate, notes, entry, ...leading } = DIVE_COLUMNS;
 const WRITTEN = namesIn({ ...leading, ...CATCH_COLUMNS, notes, entry });
 
 /** One row per catch. The offset stands apart, or a spreadsheet program would take the date for text. */
 async function* rowsOf(dives: DiveFields[]) {
-  for (const [index, dive] of dives.entries()) {
-    if (index % DIVES_AT_A_TIME === 0) await letOthersRun();
+  for await (const [index, dive] of paced(dives.entries())) {
     const [day, clock, offset = ""] = dive.date.split(/T|Z|(?=[+-]\d\d:\d\d$)/);
     const row = { ...dive, date: `${day} ${clock}`, offset: `UTC${offset}`, entry: index + 1 };
     yield* dive.catches.length > 0 ? dive.catches.map((caught) => ({ ...row, ...caught })) : [row];
@@ -31,8 +28,12 @@ export function writeSpreadsheet(dives: DiveFields[], language: Language): Reada
       columns: WRITTEN.map((key) => ({ key, header: COLUMNS[key][language] })),
       delimiter: language === "tr" ? ";" : ",",
       record_delimiter: "windows",
-      quoted_match: /[\r\n\t;]/,
-      cast: { number: (value) => writeDecimal(value, language), string: guardText },
+      // LibreOffice splits at commas, semicolons and tabs alike unless it is told otherwise.
+      quoted_match: /[\r\n\t;,]/,
+      cast: {
+        number: (value) => writeDecimal(value, language),
+        string: (text, { column }) => (column === "date" ? text : guardText(text)),
+      },
     }),
   );
 }

@@ -23,7 +23,7 @@ type Props = {
 export default function ReportView({ preview, outcomes, onConfirm, onRetry, onRestart }: Props) {
   const { t } = useTranslation(["logbook", "ui"]);
   const formats = useFormats();
-  const { dives, skipped, problems } = totalsOf(outcomes);
+  const { dives, skipped, problems } = totalsOf(outcomes, preview);
   const count = dives.length;
 
   return (

@@ -17,7 +17,13 @@ jest.useFakeTimers();
 
 test("a connection that drops between two files loses neither", async () => {
   const uploads = catchUploads();
-  const report = () => ({ items: [aDive()], skipped: 0, problems: [], problemCount: 0, ignoredColumns: [] });
+  const report = (maxDepthM) => ({
+    items: [aDive({ maxDepthM })],
+    skipped: 0,
+    problems: [],
+    problemCount: 0,
+    ignoredColumns: [],
+  });
   async function next(name, preview) {
     await waitFor(() => expect(uploads).toHaveLength(1));
     const path = `/dives/import?preview=${preview}&timeZone=Asia%2FManila`;
@@ -28,15 +34,15 @@ test("a connection that drops between two files loses neither", async () => {
   renderInApp(<Logbook />);
 
   fireEvent.press(screen.getByLabelText("Choose files"));
-  (await next("a.fit", true)).answer(report());
-  (await next("b.fit", true)).answer(report());
+  (await next("a.fit", true)).answer(report(10));
+  (await next("b.fit", true)).answer(report(20));
   fireEvent.press(await screen.findByLabelText("Import 2 dives"));
-  (await next("a.fit", false)).answer(report());
+  (await next("a.fit", false)).answer(report(10));
   (await next("b.fit", false)).onerror();
   await screen.findByText("1 dive added to your log");
 
   fireEvent.press(screen.getByLabelText("Try again"));
-  (await next("b.fit", false)).answer(report());
+  (await next("b.fit", false)).answer(report(20));
   await screen.findByText("2 dives added to your log");
   expect(syncDives).toHaveBeenCalledTimes(2);
 });

@@ -74,16 +74,22 @@ test("the export suits a Turkish and an English spreadsheet program, and formula
   const member = await server.register({ language: "tr" });
   await member.post(
     "/dives",
-    aDive({ lat: -8.5, lng: 115.25, notes: "=1+1", catches: [aCatch({ weightKg: 0.35 })] }),
+    aDive({
+      locationName: "1/2",
+      lat: -8.5,
+      lng: 115.25,
+      notes: "=1+1",
+      catches: [aCatch({ weightKg: 0.35 })],
+    }),
   );
 
   const [header, row] = (await exportOf(member)).split("\r\n");
   expect(header).toMatch(/^\ufeffTarih;Saat dilimi;Yer;/);
   expect(row).toBe(
-    "2025-07-05 01:30:00;UTC+03:00;Kaş Limanağzı;-8,5;115,25;95;18,5;;;;;Sargos;1;0,35;;'=1+1;1",
+    `2025-07-05 01:30:00;UTC+03:00;'1/2;"-8,5";"115,25";95;"18,5";;;;;Sargos;1;"0,35";;'=1+1;1`,
   );
   expect((await exportOf(member, "?language=en")).split("\r\n")[1]).toBe(
-    "2025-07-05 01:30:00,UTC+03:00,Kaş Limanağzı,-8.5,115.25,95,18.5,,,,,Sargos,1,0.35,,'=1+1,1",
+    "2025-07-05 01:30:00,UTC+03:00,'1/2,-8.5,115.25,95,18.5,,,,,Sargos,1,0.35,,'=1+1,1",
   );
 });
 

@@ -75,6 +75,9 @@ test.each([
   [{ date: "18/07/2025", Saat: "17:05" }, "2025-07-18T17:05:00+03:00"],
   [{ date: "4 AĞUSTOS 2025" }, "2025-08-04T00:00:00+03:00"],
   [{ date: "July 4, 2025 12:10 AM" }, "2025-07-04T00:10:00+03:00"],
+  [{ date: "5 Temmuz 2025 Cumartesi", time: "-" }, "2025-07-05T00:00:00+03:00"],
+  [{ date: "Friday, July 4, 2025", time: "6:30 ÖS" }, "2025-07-04T18:30:00+03:00"],
+  [{ time: "06:30-09:00" }, "2025-07-04T06:30:00+03:00"],
   [{ date: "15.01.2015 10:00" }, "2015-01-15T10:00:00+02:00"],
 ])("%o is %s", async (cells, date) => {
   expect((await read(sheet(cells))).dives).toMatchObject([{ date }]);
@@ -103,6 +106,10 @@ test.each([
   ],
   [{ fish: "Sargos", "Ağırlık (gr)": "350" }, { catches: [{ count: 1, weightKg: 0.35 }] }],
   [{ fish: "Sargos", weight: "1.250" }, { catches: [{ weightKg: 1.25 }] }],
+  [
+    { duration: "2 saat 30 dk", fish: "Yok" },
+    { durationMin: 150, catches: [] },
+  ],
   [{ fish: "-", count: "0" }, { catches: [] }],
 ])("%o gives %o", async (cells, dive) => {
   expect((await read(sheet(cells))).dives).toMatchObject([dive]);
@@ -115,12 +122,14 @@ test.each([
   [{ date: "45842" }, "date", "not_a_date"],
   [{ date: "2125-01-01" }, "date", "in_future"],
   [{ date: "" }, "date", "required"],
+  [{ time: "sabah" }, "time", "not_a_time"],
   [{ depth: "" }, "depth", "required"],
   [{ depth: "1,2,3" }, "depth", "not_a_number"],
   [{ depth: "5 kulaç" }, "depth", "not_a_number"],
   [{ depth: "1850" }, "depth", "too_high:300"],
   [{ duration: "1:30" }, "duration", "not_minutes"],
-  [{ fish: "Sargos", "weight (g)": "1.250" }, "weight (g)", "not_a_number"],
+  [{ fish: "Sargos", "weight (g)": "1.250" }, "weight (g)", "not_a_weight"],
+  [{ fish: "Sargos", weight: "850" }, "weight", "not_a_weight"],
   [{ lat: "36.2" }, "lat", "half_a_position"],
   [{ species: "", count: "2" }, "species", "required"],
 ])("%o is a problem in %s: %s", async (cells, column, code) => {
@@ -147,17 +156,39 @@ test("a dive is taken whole or not at all", async () => {
     { row: 2, code: "held_back:3" },
     { row: 3, value: "iki" },
   ]);
+  for (const slip of [{ date: "4.7.2025", count: "iki" }, { date: "2O25-07-04" }, { date: "" }]) {
+    const findings = await read(sheet({ fish: "Levrek", count: "1" }, { fish: "Sargos", ...slip }));
+    expect(findings.dives).toEqual([]);
+  }
   expect(await read(sheet(...Array(51).fill({ fish: "Sargos" })))).toMatchObject({
     dives: [],
     problems: [{ code: "too_many_catches:50" }],
   });
 });
 
+test("reading stops after 2,000 faulty rows, and says what is wrong with them", async () => {
+  const { dives, problems } = await read(sheet({}, ...Array(5000).fill({ depth: "deep" })));
+  expect(dives).toEqual([]);
+  expect(problems).toHaveLength(2002);
+  expect(problems.slice(0, 2)).toMatchObject([{ code: "import_too_faulty" }, { row: 3, value: "deep" }]);
+});
+
 test("a row with only a catch, as under merged cells, belongs to the dive above", async () => {
   const { dives } = await read(
-    sheet({ fish: "Levrek" }, { date: "", duration: "", depth: "", fish: "Sargos" }),
+    sheet(
+      { fish: "Levrek" },
+      { date: "", duration: "", depth: "", fish: "Sargos" },
+      { duration: "", depth: "", fish: "Kefal" },
+    ),
   );
-  expect(dives).toMatchObject([{ catches: [{ species: "Levrek" }, { species: "Sargos" }] }]);
+  expect(dives).toMatchObject([{ catches: ["Levrek", "Sargos", "Kefal"].map((species) => ({ species })) }]);
+});
+
+test("a season's tally under the table is not the last dive's catch", async () => {
+  const { problems } = await read(
+    "date,duration,depth,fish,count\n2025-07-04,60,10,Levrek,1\n\n,,,Levrek,14\n",
+  );
+  expect(problems).toContainEqual(expect.objectContaining({ row: 4, column: "date", code: "required" }));
 });
 
 test("a row of units, a month's name and a repeated header are passed over", async () => {
@@ -188,6 +219,7 @@ test.each([
   ["a cut inside quotes", "import_damaged", 'date,duration,depth,notes\n2025-07-04,60,9,"Dip ak'],
   ["a cut inside a row", "import_damaged", "date,duration,depth,notes\n2025-07-04,60,9,x\n2025-07-05,60,1"],
   ["100,001 rows", "import_too_long", `date,duration,depth\n${"1,1,1\n".repeat(100_000)}`],
+  ["a million rows", "import_too_long", `date,duration,depth\n${"1,1,1\n".repeat(1_000_000)}`],
 ])("%s is refused as %s", async (_, code, content) => {
   await expect(read(content)).rejects.toMatchObject({ code });
 });
