@@ -29,6 +29,8 @@ const steps = fc.array(
  */
 function twoDevices(member) {
   const devices = [diveDevice(member), diveDevice(member)];
+  // The second one keeps what it gets from the server in memory only.
+  Object.assign(devices[1], { room: 0 }).restart();
   const [written, givenUp, late] = [[], new Set(), []];
   const newWord = () => written[written.push(`w${written.length}`) - 1];
   const wordsOf = (dive) => dive?.fields.notes.split(" ") ?? [];
