@@ -12,10 +12,11 @@ export async function startSmtpServer(port = 0) {
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, _session, done) {
-      const { to, subject, text } = await simpleParser(stream);
-      received.push({ to: [to].flat()[0]?.text, subject, text });
-      done();
+    onData(stream, _session, done) {
+      simpleParser(stream).then(({ to, subject, text }) => {
+        received.push({ to: [to].flat()[0]?.text, subject, text });
+        done();
+      }, done);
     },
   });
   // A sender that is killed resets its connection.

@@ -53,7 +53,7 @@ create table session_contacts (
   called112_at timestamptz(3),
   primary key (session_id, contact_id)
 );
-create index on session_contacts (contact_id);
+create index on session_contacts (contact_id, alerted_at);
 create index on session_contacts (repeat_at) where repeat_at is not null and opened_at is null;
 
 -- A policy cannot hide a column, so the place and the note have tables of their own.

@@ -33,6 +33,10 @@ const nextForItsSubject = sql`
     from deliveries where user_id = d.user_id and subject_id = d.subject_id
   )`;
 
+/** Asked of each row. "not in" would list everyone who is held back at every claim, which a burst cannot afford. */
+const notAmong = (heldBack: Sql[]) => sql`
+  and (select true from (${join(heldBack, " union all ")}) held (id) where held.id = d.user_id limit 1) is null`;
+
 /** Leases due rows for 8 seconds. If this process dies, they come due again when the lease ends. */
 export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[]): Promise<Delivery[]> {
   return db.many(sql`
@@ -42,7 +46,7 @@ export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[
         select id from deliveries d
         where state = 'waiting' and channel = ${lane.channel} and urgent = ${lane.urgent} and due_at <= now()
           ${lane.urgent ? nextForItsSubject : empty}
-          ${heldBack.length > 0 ? sql`and user_id not in (${join(heldBack, " union all ")})` : empty}
+          ${heldBack.length > 0 ? notAmong(heldBack) : empty}
         order by due_at limit ${most} for no key update skip locked
       ))
       returning *

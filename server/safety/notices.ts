@@ -85,8 +85,9 @@ export const safetyNotices: Notice[] = [
     // For a day at most, so that an alert which nobody resolves does not silence its contacts for good.
     // Never those of a contact who is overdue too, as buddies often are together: they must hear of that.
     holdsBackPushesOf: sql`
-      select c.contact_id from dive_sessions s join session_contacts c on c.session_id = s.id
-      where s.state = 'alerted' and s.alerted_at > now() - interval '24 hours'
+      select c.contact_id from session_contacts c
+      where c.alerted_at > now() - interval '24 hours'
+        and (select state from dive_sessions where id = c.session_id) = 'alerted'
         and (select state from dive_sessions where user_id = c.contact_id and ended_at is null) is distinct from 'alerted'`,
     url: alertScreen,
     say(words, session, to) {

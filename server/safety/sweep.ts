@@ -49,6 +49,7 @@ export const overdueJob: Job = {
   wakeOn: "nefes_deadlines",
   async run({ pools: { alerts } }) {
     const advanced = await alerts.run(advanceDueSessions);
+    if (advanced === BATCH_SIZE) return 0;
     const repeated = await alerts.run(repeatUnopenedAlerts);
     const { nextDueMs } = await alerts.one<{ nextDueMs: number | null }>(beatAndLookAhead);
     if (nextDueMs === null) return undefined;
