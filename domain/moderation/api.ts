@@ -24,6 +24,7 @@ export interface Preview {
   text: string;
   /** Those that have not been deleted since. */
   media: Media[];
+  deletedMedia: number;
 }
 
 /** The reports on one target. `id` and `reason` are the first report's; deciding it decides them all. */

@@ -20,6 +20,7 @@ interface ReportRow {
   note: string | null;
   sealed: string;
   media: MediaRow[];
+  mediaCount: number;
 }
 
 type GroupRow = Omit<ReportGroup, "author" | "reports" | "previews"> & {
@@ -29,11 +30,12 @@ type GroupRow = Omit<ReportGroup, "author" | "reports" | "previews"> & {
 
 function distinctPreviews({ cipher, signer }: Services, reports: ReportRow[]): Preview[] {
   const versions = new Map<string, Preview>();
-  for (const { id, sealed, media } of reports) {
+  for (const { id, sealed, media, mediaCount } of reports) {
     const words = openPreview(cipher, id, sealed);
-    versions.set(JSON.stringify([words, media]), {
+    versions.set(JSON.stringify([words, media, mediaCount]), {
       ...words,
       media: media.map((row) => presentMedia(signer, row)),
+      deletedMedia: mediaCount - media.length,
     });
   }
   return [...versions.values()];
@@ -75,7 +77,7 @@ export async function readQueue(
       (select json_build_object('id', id, 'title', title) from topics where id = first.topic_id) as topic,
       array_to_json(array(
         select json_build_object('id', r.id, 'reporter', member_card(u), 'reason', r.reason, 'note', r.note,
-          'sealed', r.preview_sealed, 'media', reported_media(r.id))
+          'sealed', r.preview_sealed, 'media', reported_media(r.id), 'mediaCount', cardinality(r.media_ids))
         from reports r left join users u on u.id = r.reporter_id
         where r.id = any(page.ids[:10]) order by r.created_at, r.id
       )) as reports

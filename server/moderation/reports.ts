@@ -6,7 +6,7 @@ import type { MemberContext } from "@server/http/route";
 import { readReceivedMessage } from "@server/messages/messages";
 import { randomUUID } from "node:crypto";
 
-type PreviewWords = Omit<Preview, "media">;
+type PreviewWords = Pick<Preview, "title" | "text">;
 
 export const REPORT_PREVIEW: SealedColumn = { table: "reports", column: "preview_sealed", boundTo: "id" };
 

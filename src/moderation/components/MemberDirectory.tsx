@@ -10,10 +10,12 @@ import { MEMBER_GROUPS, moderationApi, type MemberGroup } from "@domain/moderati
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDebounce } from "use-debounce";
 
 export default function MemberDirectory() {
   const { t } = useTranslation("moderation");
-  const [q, setQ] = useState("");
+  const [typed, setTyped] = useState("");
+  const [q] = useDebounce(typed.trim(), 250);
   const [group, setGroup] = useState<MemberGroup>("all");
   const members = usePagedApi(moderationApi.members, { query: { q, group } });
   return (
@@ -25,8 +27,8 @@ export default function MemberDirectory() {
             icon="search"
             label={t("members.search")}
             placeholder={t("members.search")}
-            value={q}
-            onChangeText={setQ}
+            value={typed}
+            onChangeText={setTyped}
             maxLength={40}
             autoCapitalize="none"
             autoCorrect={false}

@@ -13,7 +13,7 @@ const FOLDED_LENGTH = 300;
 /** The text is shown as it was typed, so that no link can hide its address from a moderator. */
 export default function PreviewPanel({ preview, edited }: { preview: Preview; edited: boolean }) {
   const { t } = useTranslation("moderation");
-  const { title, text, media } = preview;
+  const { title, text, media, deletedMedia } = preview;
   const [folded, setFolded] = useState(text.length > FOLDED_LENGTH || text.split("\n").length > FOLDED_LINES);
   return (
     <Panel style={styles.panel}>
@@ -26,6 +26,11 @@ export default function PreviewPanel({ preview, edited }: { preview: Preview; ed
         <Button label={t("queue.showAll")} look="plain" size="small" onPress={() => setFolded(false)} />
       )}
       {media.length > 0 && <MediaGallery items={media} />}
+      {deletedMedia > 0 && (
+        <Text variant="small" color="caution">
+          {t("queue.deletedMedia", { count: deletedMedia })}
+        </Text>
+      )}
       {!title && !text && media.length === 0 && <Text color="muted">{t("queue.noText")}</Text>}
     </Panel>
   );

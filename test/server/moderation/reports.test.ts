@@ -38,6 +38,14 @@ test("reports on one target are one group, with each version as it was reported"
   expect(await queued(moderator, post, "decided")).toMatchObject({ status: "actioned", reportCount: 3 });
 });
 
+test("a preview says that a reported photo has been deleted since", async () => {
+  const { author, post } = await aPost();
+  await author.patch(`/posts/${post.id}`, { body: post.body, mediaIds: [(await uploadFile(author)).id] });
+  await report(reporter, "post", post);
+  await author.patch(`/posts/${post.id}`, { body: post.body, mediaIds: [] });
+  expect((await queued(moderator, post)).previews).toMatchObject([{ media: [], deletedMedia: 1 }]);
+});
+
 test("of two who decide at once, one is told that it is done", async () => {
   const { author, topic, post } = await aPost();
   const [one, other] = [await report(reporter, "post", post), await report(second, "post", post)];
