@@ -5,11 +5,12 @@ export function escapeMarkup(plain: string): string {
   return plain.replace(/[\\`*_~|[\]<]/g, "\\$&");
 }
 
-const ESCAPE_OR_MARKUP = /\\([!-/:-@[-`{-~])|\]\([^()\s]*\)|[*[]|~~|^ {0,12}- /gm;
+const ESCAPE_OR_MARKUP = /\\([!-/:-@[-`{-~])|\]\([^()\s]*\)|[*[]|~~/g;
+const BULLET = /^ {0,12}- /gm;
 
 /** A body on one line, without the marks that the editor writes. Parsing twenty bodies would cost more than a search. */
 export function withoutMarkup(body: string): string {
-  return body.replace(ESCAPE_OR_MARKUP, "$1").replace(/\s+/g, " ").trim();
+  return body.replace(BULLET, "• ").replace(ESCAPE_OR_MARKUP, "$1").replace(/\s+/g, " ").trim();
 }
 
 /** What the editor's link form takes. People leave out the "https://". */

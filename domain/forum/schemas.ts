@@ -2,6 +2,7 @@ import { mediaIds } from "@domain/media/api";
 import { instant, pageQuery, serialId, text, uuid, z } from "@domain/schema";
 
 export const FORUM_PAGE_SIZE = 20;
+export const BODY_MAX_LENGTH = 20_000;
 export const SEARCH_MAX_LENGTH = 200;
 export const AUTHOR_MAX_LENGTH = 40;
 
@@ -10,7 +11,7 @@ export type TopicFilter = (typeof TOPIC_FILTERS)[number];
 
 export const topicTitle = text(5, 120);
 /** Markdown. */
-export const postBody = text(1, 20_000);
+export const postBody = text(1, BODY_MAX_LENGTH);
 export const postPosition = z.coerce.number<number | string>().int().min(0).max(1_000_000_000);
 
 /** With an `id` of the sender's own, a retry posts once. */

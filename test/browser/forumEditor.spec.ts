@@ -2,6 +2,7 @@ import { attachFiles } from "@test/support/attach";
 import { control, expect, field, inspect, shown, test } from "@test/support/browser";
 import { aCatch, aDive } from "@test/support/dives";
 import { addReplies, openTopic, pointsOf, postsOf } from "@test/support/forum";
+import { PHONE } from "@test/support/inspect";
 import { photoFile, uploadFile } from "@test/support/mediaFiles";
 import { PASSWORD } from "@test/support/server";
 
@@ -108,7 +109,7 @@ test("rich text survives being offline and a restart, and is then edited and del
   const bodies = async () => (await postsOf(member, topic)).slice(1).map(({ body }) => body);
   const page = await open(member, `/topics/${topic.id}/reply`);
   const toggle = (name) => page.getByRole("switch", { name }).click();
-  await field(page, "Text").pressSequentially("Pack <b>this</b> ");
+  await field(page, "Text").pressSequentially("3. Pack <b>this</b> ");
   await toggle("Bold");
   await page.keyboard.type("first");
   await toggle("Bold");
@@ -120,6 +121,11 @@ test("rich text survives being offline and a restart, and is then edited and del
   await field(page, "Words to show (optional)").fill("Rules");
   await control(page, "Insert link").click();
   await expect(field(page, "Text")).toContainText("Rules");
+
+  await page.setViewportSize({ width: 360, height: 340 });
+  await expect(page.getByRole("toolbar")).toBeInViewport({ ratio: 1 });
+  await expect(field(page, "Text")).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(PHONE);
 
   await page.context().setOffline(true);
   await control(page, "Post reply").click();
@@ -133,7 +139,7 @@ test("rich text survives being offline and a restart, and is then edited and del
   await control(page, "Post reply").click();
   await expect
     .poll(bodies)
-    .toEqual(["Pack \\<b>this\\</b> **first**\n- Buoy\n- [Rules](https://rules.example/a)"]);
+    .toEqual(["3\\. Pack \\<b>this\\</b> **first**\n- Buoy\n- [Rules](https://rules.example/a)"]);
 
   const post = page.getByRole("article").filter({ hasText: "Pack <b>this</b>" });
   await expect(post.getByText("first")).toHaveCSS("font-family", /Bold/);

@@ -24,10 +24,11 @@ export async function newCategory(server) {
   return id;
 }
 
-/** Many replies at once, numbered from 1, through the function that the route calls. */
+/** Many replies at once, numbered by position, through the function that the route calls. */
 export const addReplies = (server, member, topic, count) =>
   server.queryAs(
     member,
-    "select write_reply(gen_random_uuid(), $1, 'Reply number ' || n || '.', null) from generate_series(1, $2) n",
+    `select write_reply(gen_random_uuid(), id, 'Reply number ' || last_position + n || '.', null)
+    from topics, generate_series(1, $2) n where id = $1`,
     [topic.id, count],
   );

@@ -4,6 +4,7 @@ import PastedTopics from "@/forum/components/PastedTopics";
 import QuotePreview from "@/forum/components/QuotePreview";
 import { useCategoryChoices } from "@/forum/hooks/useCategories";
 import { useComposer, type ComposerPlan, type DraftSlot } from "@/forum/hooks/useComposer";
+import { useEditorInView } from "@/forum/hooks/useEditorInView";
 import { useMe } from "@/hooks/useMe";
 import AttachmentTray from "@/media/components/AttachmentTray";
 import Body from "@/ui/Body";
@@ -28,6 +29,7 @@ export default function ComposerForm<Answer>({ plan, slot, sendLabel, onDiscard 
   const { t } = useTranslation("forum");
   const { suspendedUntil } = useMe();
   const categories = useCategoryChoices();
+  const { scroller, editor } = useEditorInView();
   const { control, submit, busy, saved, failure, attachments, body, quotedPostId, removeQuote } = useComposer(
     plan,
     slot,
@@ -35,7 +37,7 @@ export default function ComposerForm<Answer>({ plan, slot, sendLabel, onDiscard 
 
   return (
     <>
-      <Body>
+      <Body {...scroller}>
         <SuspensionBanner />
         {slot.restored && (
           <Row
@@ -68,7 +70,10 @@ export default function ComposerForm<Answer>({ plan, slot, sendLabel, onDiscard 
           name="body"
           render={({ field, fieldState }) => (
             <BodyField
+              {...editor}
               startsAs={slot.start.body}
+              length={field.value.length}
+              placeholder={t(plan.withTitle ? "editor.topicPrompt" : "editor.replyPrompt")}
               autoFocus={!plan.withTitle}
               onChange={field.onChange}
               error={fieldState.error?.message}

@@ -11,7 +11,7 @@ import EmptyState from "@/ui/EmptyState";
 import Loaded from "@/ui/Loaded";
 import OfflineBanner from "@/ui/OfflineBanner";
 import Section from "@/ui/Section";
-import { COLUMN, FLOATING_SHADOW, GUTTER, themedSheet } from "@/ui/theme";
+import { COLUMN, GUTTER, themedSheet } from "@/ui/theme";
 import { usePullToRefresh } from "@/ui/usePullToRefresh";
 import { accountApi } from "@domain/account/api";
 import { forumApi } from "@domain/forum/api";
@@ -22,6 +22,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const SHOWN = [accountApi.me, forumApi.statistics, forumApi.categories, forumApi.latestTopics];
+const refreshAll = () => refresh(...SHOWN);
 
 export default function ForumHome() {
   const { t } = useTranslation("forum");
@@ -29,7 +30,7 @@ export default function ForumHome() {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const latest = useApi(forumApi.latestTopics, {});
-  const refreshControl = usePullToRefresh(() => refresh(...SHOWN));
+  const refreshControl = usePullToRefresh(refreshAll);
   useRefreshOnReturn(...SHOWN);
 
   return (
@@ -41,23 +42,19 @@ export default function ForumHome() {
         <HomeHeader />
         <View style={styles.column}>
           <SuspensionBanner />
+          <CategoryTiles />
           <Section
-            title={t("categories")}
+            title={t("latestTopics")}
             action={
               <Button
-                label={t("seeAll")}
-                spoken={t("seeAllCategories")}
-                look="plain"
+                label={t("newTopic")}
+                icon="compose"
                 size="small"
-                style={styles.seeAll}
-                onPress={() => router.push("/categories")}
+                onPress={() => router.push("/topics/new")}
               />
             }
           >
-            <CategoryTiles />
-          </Section>
-          <Section title={t("latestTopics")}>
-            <Loaded query={latest}>
+            <Loaded query={{ ...latest, refetch: refreshAll }}>
               {({ items }) =>
                 items.length > 0 ? (
                   items.map((topic) => <TopicRow key={topic.id} topic={topic} withCategory />)
@@ -69,14 +66,6 @@ export default function ForumHome() {
           </Section>
         </View>
       </ScrollView>
-      <View style={styles.dock}>
-        <Button
-          label={t("newTopic")}
-          icon="compose"
-          style={styles.newTopic}
-          onPress={() => router.push("/topics/new")}
-        />
-      </View>
     </View>
   );
 }
@@ -84,15 +73,5 @@ export default function ForumHome() {
 const useSheet = themedSheet((colors) => ({
   home: { flex: 1, backgroundColor: colors.canvas },
   underStatusBar: { backgroundColor: SEA_GRADIENT[0] },
-  column: { ...COLUMN, gap: 20, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 84 },
-  seeAll: { marginRight: -GUTTER },
-  dock: {
-    ...COLUMN,
-    position: "absolute",
-    bottom: 0,
-    alignItems: "flex-end",
-    padding: GUTTER,
-    pointerEvents: "box-none",
-  },
-  newTopic: { boxShadow: FLOATING_SHADOW },
+  column: { ...COLUMN, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 16 },
 }));

@@ -27,10 +27,10 @@ export default function HomeHeader() {
         <View style={styles.top}>
           <Mark size={44} />
           <View style={styles.greeting}>
-            <Text variant="label" color="onSeaMuted">
+            <Text variant="title" color="onSea">
               Nefes
             </Text>
-            <Text role="heading" variant="title" color="onSea" numberOfLines={1}>
+            <Text role="heading" variant="label" color="onSeaMuted" numberOfLines={1}>
               {t("greeting", { username })}
             </Text>
           </View>
@@ -63,7 +63,7 @@ export default function HomeHeader() {
 
 const styles = StyleSheet.create({
   sea: { borderBottomLeftRadius: 24, borderBottomRightRadius: 24 },
-  column: { ...COLUMN, gap: 16, padding: GUTTER },
+  column: { ...COLUMN, gap: 12, padding: GUTTER },
   top: { flexDirection: "row", alignItems: "center", gap: 8 },
   greeting: { flex: 1 },
 });

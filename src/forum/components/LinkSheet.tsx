@@ -24,9 +24,11 @@ export default function LinkSheet({ label, onInsert, onClose }: Props) {
         name="address"
         kind="exact"
         inputMode="url"
+        autoFocus
+        onSubmitEditing={submit}
         label={t("editor.linkAddress")}
       />
-      <TextField control={control} name="label" label={t("editor.linkLabel")} />
+      <TextField control={control} name="label" label={t("editor.linkLabel")} onSubmitEditing={submit} />
       <Button label={t("editor.linkInsert")} onPress={submit} />
     </Sheet>
   );

@@ -3,7 +3,8 @@ import LinkSheet from "@/forum/components/LinkSheet";
 import { useRichTextReader } from "@/forum/hooks/useRichTextReader";
 import IconButton from "@/ui/IconButton";
 import { inputBox, inputText } from "@/ui/inputLook";
-import { themedSheet, useColors } from "@/ui/theme";
+import { TAP_SIZE, themedSheet, useColors } from "@/ui/theme";
+import { escapeTypedMarks } from "@domain/forum/typedMarks";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
@@ -18,7 +19,12 @@ export type RichEditorProps = {
   /** Markdown. The editor holds the text itself from then on. */
   startsAs: string;
   onChange: (markdown: string) => void;
+  placeholder: string;
   autoFocus: boolean;
+  focused: boolean;
+  onFocusChange: (focused: boolean) => void;
+  /** The height up to which it grows with its text. */
+  room?: number;
   error?: string;
 };
 
@@ -32,7 +38,11 @@ const FORMATS = [
 // The phone's own menu would offer underline and spoilers, which posts do not have, and only in English.
 const PLAIN_SELECTION_MENU = { format: { enabled: false }, copyAsMarkdown: { enabled: false } };
 
-export default function RichEditor({ label, startsAs, onChange, autoFocus, error }: RichEditorProps) {
+// No shortcut for a numbered list: it would turn the Turkish "3. gün", the third day, into "1. gün".
+const SHORTCUTS = { unorderedList: true };
+
+export default function RichEditor(props: RichEditorProps) {
+  const { label, startsAs, onChange, placeholder, autoFocus, focused, onFocusChange, room, error } = props;
   const { t } = useTranslation("forum");
   const styles = useSheet();
   const colors = useColors();
@@ -41,15 +51,12 @@ export default function RichEditor({ label, startsAs, onChange, autoFocus, error
   const typed = useRef<{ text?: string; start: number; end: number }>({ start: 0, end: 0 });
   const [defaultValue] = useState(startsAs);
   const [active, setActive] = useState<StyleState>();
-  const [focused, setFocused] = useState(false);
   const [linkLabel, setLinkLabel] = useState<string | null>(null);
 
-  function askForLink() {
-    const { text, start, end } = typed.current;
-    // The editor reports its text only once that has changed.
-    const shown = text ?? defaultValue.replace(/.+/g, (line) => reader?.plainTextOf(line) ?? line);
-    setLinkLabel(shown.slice(start, end));
-  }
+  // The editor reports its text only once that has changed, and always before its Markdown.
+  const plainText = () =>
+    typed.current.text ?? defaultValue.replace(/.+/g, (line) => reader?.plainTextOf(line) ?? "");
+  const askForLink = () => setLinkLabel(plainText().slice(typed.current.start, typed.current.end));
 
   return (
     <View style={[styles.box, Boolean(error) && styles.invalid, focused && styles.focused]}>
@@ -74,18 +81,22 @@ export default function RichEditor({ label, startsAs, onChange, autoFocus, error
         {...(Platform.OS === "web" ? { "aria-label": label } : { accessibilityLabel: label })}
         defaultValue={defaultValue || undefined}
         autoFocus={autoFocus}
-        markdownShortcuts={{ unorderedList: true, orderedList: true }}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        markdownShortcuts={SHORTCUTS}
         selectionMenuConfig={PLAIN_SELECTION_MENU}
         markdownStyle={{ link: { color: colors.action } }}
         cursorColor={colors.action}
         // In a browser this is plain CSS, which takes neither a style sheet nor an array.
-        style={{ ...inputText(colors), ...TEXT_AREA }}
-        onChangeMarkdown={onChange}
+        style={{ ...inputText(colors), ...TEXT_AREA, ...textHeights(room) }}
+        onChangeMarkdown={(markdown) =>
+          onChange(Platform.OS === "web" ? markdown : escapeTypedMarks(markdown, plainText()))
+        }
         onChangeText={(text) => Object.assign(typed.current, { text })}
         onChangeSelection={(selection) => Object.assign(typed.current, selection)}
         onChangeState={setActive}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
       />
       {linkLabel !== null && (
         <LinkSheet
@@ -98,12 +109,18 @@ export default function RichEditor({ label, startsAs, onChange, autoFocus, error
   );
 }
 
+const TOOLBAR_HEIGHT = TAP_SIZE + 12;
+const TEXT_HEIGHT = { least: 70, empty: 160 };
+
+function textHeights(room = 0) {
+  const maxHeight = room ? Math.max(TEXT_HEIGHT.least, room - TOOLBAR_HEIGHT) : TEXT_HEIGHT.empty;
+  return { minHeight: Math.min(TEXT_HEIGHT.empty, maxHeight), maxHeight };
+}
+
 const TEXT_AREA = {
-  minHeight: 140,
-  maxHeight: 280,
   paddingTop: 12,
   paddingBottom: 12,
-  ...Platform.select({ web: { outline: "none", overflowY: "auto" } }),
+  ...Platform.select({ web: { outline: "none", boxSizing: "border-box" as const, overflowY: "auto" } }),
 };
 
 const useSheet = themedSheet((colors) => ({

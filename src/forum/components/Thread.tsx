@@ -27,13 +27,17 @@ type Props = {
 
 const TITLE_HEIGHT = 56;
 
+/** The post at a position may be deleted. Then it is the next one, or the last. */
+function indexOf({ post, position }: Opening, posts: Post[]): number {
+  if (position === undefined) return posts.findIndex(({ id }) => id === post);
+  return posts.findIndex((each) => each.position >= position || each === posts.at(-1));
+}
+
 export default function Thread({ topic, posts, query, opening, onTitleGone }: Props) {
   const { t } = useTranslation("forum");
   const refreshControl = usePullToRefresh(query.refetch);
   const [target, setTarget] = useState(opening);
-  const targetIndex = posts.findIndex(
-    ({ id, position }) => id === target.post || position >= (target.position ?? Infinity),
-  );
+  const targetIndex = indexOf(target, posts);
   const scrolling = useScrollToPost(targetIndex, target);
 
   const [seen, setSeen] = useState(-1);

@@ -29,7 +29,7 @@ export default function TopicRow({ topic, withCategory }: { topic: Topic; withCa
       <View style={styles.words}>
         {withCategory ? (
           <Text variant="caption" color="action" numberOfLines={1}>
-            {category}
+            {category ?? t("category")}
           </Text>
         ) : (
           <TopicBadges topic={topic} />

@@ -17,12 +17,17 @@ import { forumApi } from "@domain/forum/api";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-export default function TopicScreen({ topicId, opening }: { topicId: string; opening: Opening }) {
+export default function TopicScreen({ topicId, linked }: { topicId: string; linked: Opening }) {
   const { t } = useTranslation(["forum", "ui"]);
+  const [jumps, setJumps] = useState<Opening[]>([]);
+  const opening = jumps.at(-1) ?? linked;
   const query = useThread(topicId, opening);
   const canDrawPosts = useRichTextReader() !== undefined;
-  const openMenu = useTopicMenu();
   const [titleGone, setTitleGone] = useState(false);
+  const openMenu = useTopicMenu((position) => {
+    setJumps([...jumps, { position }]);
+    setTitleGone(false);
+  });
   useRefreshOnReturn(forumApi.posts);
 
   const wasRemoved = failedWith(query.error, "topic_removed");
@@ -46,6 +51,7 @@ export default function TopicScreen({ topicId, opening }: { topicId: string; ope
             topic && canDrawPosts ? (
               <>
                 <Thread
+                  key={jumps.length}
                   topic={topic}
                   posts={pages.flatMap((page) => page.items)}
                   query={query}

@@ -7,6 +7,7 @@ import { goBack } from "@/ui/goBack";
 import { useAction } from "@/ui/useAction";
 import { forumApi } from "@domain/forum/api";
 import type { Post, Topic } from "@domain/forum/records";
+import { FORUM_PAGE_SIZE } from "@domain/forum/schemas";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -22,13 +23,18 @@ function useReportAction() {
     };
 }
 
-export function useTopicMenu(): (topic: Topic) => void {
+export function useTopicMenu(reopenAt: (position: number) => void): (topic: Topic) => void {
   const { t } = useTranslation("forum");
   const links = useLinks();
   const report = useReportAction();
   const staff = useStaffActions();
+  const jumps = ({ lastPosition }: Topic): MenuAction[] => [
+    { label: t("topic.toFirst"), icon: "up", onPress: () => reopenAt(0) },
+    { label: t("topic.toLast"), icon: "down", onPress: () => reopenAt(lastPosition) },
+  ];
   return (topic) =>
     offerActions(t("topic.title"), [
+      ...(topic.lastPosition < FORUM_PAGE_SIZE ? [] : jumps(topic)),
       { label: t("links.copy"), icon: "link", onPress: () => void links.copy(topic.id) },
       report("topic", topic),
       ...staff.forTopic(topic),

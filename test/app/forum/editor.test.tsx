@@ -7,6 +7,7 @@ import { answerRequests, ME, refusal, renderInApp, signInAs } from "@test/suppor
 import { notifyManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { ScrollView } from "react-native";
 import { EnrichedMarkdownTextInput } from "react-native-enriched-markdown";
 
 jest.mock("react-native-enriched-markdown", () => jest.requireActual("react-native-enriched-markdown/jest"));
@@ -43,6 +44,8 @@ async function openEditor(me = ME) {
   return editor;
 }
 
+const nativeEditor = () => screen.UNSAFE_getByType(EnrichedMarkdownTextInput).props;
+
 async function sendAndFail() {
   fireEvent.press(screen.getByLabelText("Post reply"));
   await screen.findByText(/The server had a problem/, {}, PATIENT);
@@ -51,7 +54,7 @@ async function sendAndFail() {
 
 test("the toolbar drives the native editor, and a link takes the selected words", async () => {
   fireEvent.changeText(await openEditor(), "Read the rules");
-  const editor = screen.UNSAFE_getByType(EnrichedMarkdownTextInput).props;
+  const editor = nativeEditor();
   fireEvent.press(screen.getByLabelText("Numbered list"));
   expect(editor.ref.current.toggleOrderedList).toHaveBeenCalledTimes(1);
 
@@ -61,6 +64,26 @@ test("the toolbar drives the native editor, and a link takes the selected words"
   fireEvent.press(screen.getByLabelText("Insert link"));
   await waitFor(() => expect(screen.queryByLabelText("Address")).toBeNull(), PATIENT);
   expect(editor.ref.current.insertText).toHaveBeenCalledWith("[rules](<https://rules.example>)");
+});
+
+test("typed stars stay stars beside bold words, also when a kept draft is only formatted", async () => {
+  fireEvent.changeText(await openEditor(), "2*16 or 3*14");
+  await sendAndFail();
+  await openEditor();
+  await act(async () => nativeEditor().onChangeMarkdown("2*16 **or** 3*14"));
+  await sendAndFail();
+  expect(replies.map(({ body }) => body)).toEqual(["2\\*16 or 3\\*14", "2\\*16 **or** 3\\*14"]);
+});
+
+test("the editor shrinks to the room over the keyboard, and is scrolled there", async () => {
+  const editor = await openEditor();
+  const page = screen.UNSAFE_getByType(ScrollView);
+  const layOut = (view, layout) => fireEvent(view, "layout", { nativeEvent: { layout } });
+  layOut(screen.getByText("Text"), { y: 300, height: 240 });
+  fireEvent(editor, "focus");
+  layOut(page, { height: 200 });
+  expect(page.instance.scrollTo).toHaveBeenLastCalledWith({ y: 348 });
+  expect(nativeEditor().style.maxHeight).toBeLessThan(150);
 });
 
 test("a reply keeps its id through a failure and a restart, and a double tap sends it once", async () => {

@@ -51,6 +51,12 @@ test("the excerpt of a long post is the part around the match", async () => {
   expect(excerpt.map(({ text }) => text).join("")).toMatch(/^… (su )?(mavi su )+trança (mavi su )+.{0,8}…$/);
 });
 
+test("an excerpt keeps the items of a list apart", async () => {
+  await openTopic(member, { body: "**Çanta:**\n- şamandıra\n- 2\\*16 lastik" });
+  const [{ excerpt }] = await search(member, { q: "samandira" });
+  expect(excerpt.map(({ text }) => text).join("")).toBe("Çanta: • şamandıra • 2*16 lastik");
+});
+
 test("search follows an edit, a move and a deletion", async () => {
   const topic = await openTopic(member, { title: "Orfoz gördüm", body: "mağarada" });
   const [opening] = await postsOf(member, topic);

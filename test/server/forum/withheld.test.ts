@@ -67,6 +67,14 @@ test("a hidden post reaches members by no way, and moderators in full", async ()
   expect((await fetch(server.url + post.media[0].url)).ok).toBe(true);
 });
 
+test("a hidden post is in its author's own export, and in nobody else's", async () => {
+  const { author, reader, post, photo, body } = await conversation();
+  await reader.post("/reports", { targetType: "post", targetId: post.id, reason: "spam" });
+  await flip("posts", post, "hidden", true);
+  expect((await author.get("/me/export")).posts).toMatchObject([{ body, hidden: true }]);
+  expect(JSON.stringify(await reader.get("/me/export"))).not.toMatch(new RegExp(`${body}|${photo.id}`));
+});
+
 test("a hidden topic is gone for members with its title, and its link says why", async () => {
   const { reader, topic, photo, title, body, allSeenBy } = await conversation();
   const before = await reader.get("/forum/statistics");

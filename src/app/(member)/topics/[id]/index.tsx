@@ -3,6 +3,6 @@ import { useLocalSearchParams } from "expo-router";
 
 export default function TopicRoute() {
   const { id, post, position } = useLocalSearchParams<{ id: string; post?: string; position?: string }>();
-  const opening = post ? { post } : { position: Number(position) || undefined };
-  return <TopicScreen key={`${id} ${post}`} topicId={id} opening={opening} />;
+  const linked = post ? { post } : { position: Number(position) || undefined };
+  return <TopicScreen key={`${id} ${post}`} topicId={id} linked={linked} />;
 }

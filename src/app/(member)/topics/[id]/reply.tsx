@@ -1,13 +1,12 @@
 import ReplyForm from "@/forum/components/ReplyForm";
+import ReplyTitle from "@/forum/components/ReplyTitle";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
-import { useTranslation } from "react-i18next";
 
 export default function ReplyRoute() {
-  const { t } = useTranslation("forum");
   const { id, quote } = useLocalSearchParams<{ id: string; quote?: string }>();
   return (
-    <Page title={t("reply")}>
+    <Page title={<ReplyTitle topicId={id} />}>
       <ReplyForm topicId={id} quote={quote} />
     </Page>
   );
