@@ -1,7 +1,6 @@
-import { SYMBOLS, type IconName } from "@/ui/icons";
+import Glyph from "@/ui/Glyph";
+import type { IconName } from "@/ui/icons";
 import { useColors, type ColorRole } from "@/ui/theme";
-import { SymbolView } from "expo-symbols";
-import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 type Props = { name: IconName; size?: number; color?: ColorRole };
@@ -9,12 +8,7 @@ type Props = { name: IconName; size?: number; color?: ColorRole };
 export default function Icon({ name, size = 22, color = "ink" }: Props) {
   const tint = useColors()[color];
   if (name === "fish") return <Fish size={size} tint={tint} />;
-  const [ios, material] = SYMBOLS[name];
-  return (
-    <View aria-hidden>
-      <SymbolView name={{ ios, android: material, web: material }} size={size} tintColor={tint} />
-    </View>
-  );
+  return <Glyph name={name} size={size} tint={tint} />;
 }
 
 function Fish({ size, tint }: { size: number; tint: string }) {

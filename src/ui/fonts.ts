@@ -12,8 +12,12 @@ export const FONTS = {
 export const FONT_FILES = {
   ...SYMBOL_FONT_FILES,
   [FONTS.regular]: require("@/assets/fonts/Barlow-Medium.ttf"),
-  [FONTS.italic]: require("@/assets/fonts/Barlow-MediumItalic.ttf"),
   [FONTS.semibold]: require("@/assets/fonts/Barlow-SemiBold.ttf"),
   [FONTS.bold]: require("@/assets/fonts/Barlow-Bold.ttf"),
+};
+
+/** Only posts have italics, so the first screen does not wait for these. */
+export const ITALIC_FONT_FILES = {
+  [FONTS.italic]: require("@/assets/fonts/Barlow-MediumItalic.ttf"),
   [FONTS.boldItalic]: require("@/assets/fonts/Barlow-BoldItalic.ttf"),
 };

@@ -1,6 +1,9 @@
 import type { AndroidSymbol, SFSymbol } from "expo-symbols";
 
-/** Each icon by its meaning: the SF Symbol for iOS, and the Material Symbol for Android and the browser. */
+/**
+ * Each icon by its meaning: the SF Symbol for iOS, and the Material Symbol for Android and the browser.
+ * After adding one, run `npx tsx scripts/symbols.ts`.
+ */
 export const SYMBOLS = {
   add: ["plus", "add"],
   remove: ["minus", "remove"],

@@ -1,4 +1,4 @@
-import symbols from "expo-symbols/androidWeights/regular";
+export const SYMBOL_FONT = "Symbols";
 
-/** expo-symbols would fetch its font with the first icon, by when the signal may be gone. */
-export const SYMBOL_FONT_FILES = { [symbols.name]: symbols.font };
+/** Only the Material Symbols that Nefes uses, cut by scripts/symbols.ts. The whole font is 1 MB. */
+export const SYMBOL_FONT_FILES = { [SYMBOL_FONT]: require("@/assets/fonts/Symbols.ttf") };

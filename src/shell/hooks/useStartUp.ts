@@ -1,7 +1,7 @@
 import { signInLoaded } from "@/api/signIn";
 import { preferencesLoaded, usePreferences } from "@/device/preferences";
-import { FONT_FILES } from "@/ui/fonts";
-import { useFonts } from "expo-font";
+import { FONT_FILES, ITALIC_FONT_FILES } from "@/ui/fonts";
+import { loadAsync, useFonts } from "expo-font";
 import { useLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { changeLanguage } from "i18next";
@@ -31,7 +31,9 @@ export function useStartUp(): boolean {
     void Promise.all([preferencesLoaded, signInLoaded]).then(() => setStoresLoaded(true));
   }, []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    loadAsync(ITALIC_FONT_FILES).catch(() => undefined);
   }, [ready]);
 
   return ready;
