@@ -1,9 +1,9 @@
-import EmailConfirmation from "@/account/components/EmailConfirmation";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function ConfirmEmailRoute() {
+function ConfirmEmailRoute({ EmailConfirmation }: LaterParts) {
   const { t } = useTranslation("account");
   const { userId, proof } = useLocalSearchParams<{ userId: string; proof: string }>();
   return (
@@ -12,3 +12,5 @@ export default function ConfirmEmailRoute() {
     </Page>
   );
 }
+
+export default loadedLater(ConfirmEmailRoute);

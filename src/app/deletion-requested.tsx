@@ -1,8 +1,8 @@
-import DeletionRequested from "@/privacy/components/DeletionRequested";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function DeletionRequestedRoute() {
+function DeletionRequestedRoute({ DeletionRequested }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("requested.title")}>
@@ -10,3 +10,5 @@ export default function DeletionRequestedRoute() {
     </Page>
   );
 }
+
+export default loadedLater(DeletionRequestedRoute);

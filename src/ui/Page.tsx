@@ -1,4 +1,5 @@
 import OfflineBanner from "@/ui/OfflineBanner";
+import ReloadBanner from "@/ui/ReloadBanner";
 import TabTitle from "@/ui/TabTitle";
 import { COLUMN, themedSheet } from "@/ui/theme";
 import TopBar, { type TopBarProps } from "@/ui/TopBar";
@@ -16,6 +17,7 @@ export default function Page({ children, ...bar }: TopBarProps & { children: Rea
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <TopBar {...bar} />
         <OfflineBanner />
+        <ReloadBanner />
         {children}
       </KeyboardAvoidingView>
     </View>

@@ -1,8 +1,8 @@
-import FriendFinder from "@/friends/components/FriendFinder";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function FriendsRoute() {
+function FriendsRoute({ FriendFinder }: LaterParts) {
   const { t } = useTranslation("friends");
   return (
     <Page title={t("title")}>
@@ -10,3 +10,5 @@ export default function FriendsRoute() {
     </Page>
   );
 }
+
+export default loadedLater(FriendsRoute);

@@ -1,8 +1,8 @@
-import InvitationList from "@/invitations/components/InvitationList";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function InvitationsRoute() {
+function InvitationsRoute({ InvitationList }: LaterParts) {
   const { t } = useTranslation("invitations");
   return (
     <Page title={t("title")}>
@@ -10,3 +10,5 @@ export default function InvitationsRoute() {
     </Page>
   );
 }
+
+export default loadedLater(InvitationsRoute);

@@ -1,8 +1,8 @@
-import Logbook from "@/logbook/components/Logbook";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function LogbookScreen() {
+function LogbookScreen({ Logbook }: LaterParts) {
   const { t } = useTranslation("logbook");
   return (
     <Page title={t("title")}>
@@ -10,3 +10,5 @@ export default function LogbookScreen() {
     </Page>
   );
 }
+
+export default loadedLater(LogbookScreen);

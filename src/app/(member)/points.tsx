@@ -1,8 +1,8 @@
-import PointHistory from "@/points/components/PointHistory";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function PointsRoute() {
+function PointsRoute({ PointHistory }: LaterParts) {
   const { t } = useTranslation("points");
   return (
     <Page title={t("history.title")}>
@@ -10,3 +10,5 @@ export default function PointsRoute() {
     </Page>
   );
 }
+
+export default loadedLater(PointsRoute);

@@ -1,8 +1,8 @@
-import RankGuide from "@/points/components/RankGuide";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function RanksRoute() {
+function RanksRoute({ RankGuide }: LaterParts) {
   const { t } = useTranslation("points");
   return (
     <Page title={t("guide.title")}>
@@ -10,3 +10,5 @@ export default function RanksRoute() {
     </Page>
   );
 }
+
+export default loadedLater(RanksRoute);

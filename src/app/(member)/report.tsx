@@ -1,10 +1,10 @@
-import ReportForm from "@/moderation/components/ReportForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { reportTarget } from "@domain/moderation/schemas";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function ReportRoute() {
+function ReportRoute({ ReportForm }: LaterParts) {
   const { t } = useTranslation("moderation");
   const { data: target } = reportTarget.safeParse(useLocalSearchParams());
   if (!target) return <Redirect href="/" />;
@@ -14,3 +14,5 @@ export default function ReportRoute() {
     </Page>
   );
 }
+
+export default loadedLater(ReportRoute);

@@ -1,9 +1,9 @@
-import ForumSearch from "@/forum/components/ForumSearch";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function SearchRoute() {
+function SearchRoute({ ForumSearch }: LaterParts) {
   const { t } = useTranslation("forum");
   const { categoryId } = useLocalSearchParams<{ categoryId?: string }>();
   return (
@@ -12,3 +12,5 @@ export default function SearchRoute() {
     </Page>
   );
 }
+
+export default loadedLater(SearchRoute);

@@ -1,8 +1,8 @@
-import PrivacyNotice from "@/privacy/components/PrivacyNotice";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function PrivacyNoticeRoute() {
+function PrivacyNoticeRoute({ PrivacyNotice }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("legal.privacy.title")}>
@@ -10,3 +10,5 @@ export default function PrivacyNoticeRoute() {
     </Page>
   );
 }
+
+export default loadedLater(PrivacyNoticeRoute);

@@ -1,8 +1,8 @@
-import CommunityRules from "@/privacy/components/CommunityRules";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function CommunityRulesRoute() {
+function CommunityRulesRoute({ CommunityRules }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("legal.rules.title")}>
@@ -10,3 +10,5 @@ export default function CommunityRulesRoute() {
     </Page>
   );
 }
+
+export default loadedLater(CommunityRulesRoute);

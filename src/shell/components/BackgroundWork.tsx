@@ -5,6 +5,9 @@ import { useLiveConnection } from "@/hooks/useLiveConnection";
 import { useSafetyWatch } from "@/safety/hooks/useSafetyWatch";
 import { useDiveSync } from "@/dives/hooks/useDiveSync";
 import { useMessageWatch } from "@/messages/hooks/useMessageWatch";
+// A route is first run when it opens, which is too late to preload what these two defer.
+import "@/map/components/TileMap";
+import "@/shell/loadedLater";
 
 /** What runs for as long as a member is signed in, whichever screen is open. One hook per job. */
 export default function BackgroundWork() {

@@ -1,8 +1,8 @@
-import AlertSystem from "@/admin/components/AlertSystem";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function AlertSystemRoute() {
+function AlertSystemRoute({ AlertSystem }: LaterParts) {
   const { t } = useTranslation("admin");
   return (
     <StaffPage needs="admin" title={t("alerts.title")}>
@@ -10,3 +10,5 @@ export default function AlertSystemRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(AlertSystemRoute);

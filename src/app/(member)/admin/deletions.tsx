@@ -1,8 +1,8 @@
-import DeletionRequests from "@/admin/components/DeletionRequests";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function DeletionsRoute() {
+function DeletionsRoute({ DeletionRequests }: LaterParts) {
   const { t } = useTranslation("admin");
   return (
     <StaffPage needs="admin" title={t("deletions.title")}>
@@ -10,3 +10,5 @@ export default function DeletionsRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(DeletionsRoute);

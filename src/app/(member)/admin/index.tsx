@@ -1,8 +1,8 @@
-import AdminHome from "@/admin/components/AdminHome";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function AdminRoute() {
+function AdminRoute({ AdminHome }: LaterParts) {
   const { t } = useTranslation("admin");
   return (
     <StaffPage needs="admin" title={t("title")}>
@@ -10,3 +10,5 @@ export default function AdminRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(AdminRoute);

@@ -1,7 +1,9 @@
-import CategoryScreen from "@/forum/components/CategoryScreen";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useLocalSearchParams } from "expo-router";
 
-export default function CategoryRoute() {
+function CategoryRoute({ CategoryScreen }: LaterParts) {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <CategoryScreen categoryId={Number(id)} />;
 }
+
+export default loadedLater(CategoryRoute);

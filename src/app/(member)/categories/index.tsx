@@ -1,8 +1,8 @@
-import CategoryList from "@/forum/components/CategoryList";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function CategoriesRoute() {
+function CategoriesRoute({ CategoryList }: LaterParts) {
   const { t } = useTranslation("forum");
   return (
     <Page title={t("categories")}>
@@ -10,3 +10,5 @@ export default function CategoriesRoute() {
     </Page>
   );
 }
+
+export default loadedLater(CategoriesRoute);

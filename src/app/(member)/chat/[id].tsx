@@ -1,14 +1,12 @@
 import { useApi } from "@/hooks/useApi";
-import Chat from "@/messages/components/Chat";
-import ChatTitle from "@/messages/components/ChatTitle";
-import EncryptionButton from "@/messages/components/EncryptionButton";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Loaded from "@/ui/Loaded";
 import Page from "@/ui/Page";
 import { messagesApi } from "@domain/messages/api";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function ChatRoute() {
+function ChatRoute({ Chat, ChatTitle, EncryptionButton }: LaterParts) {
   const { t } = useTranslation("shell");
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApi(messagesApi.conversation, { params: { id } });
@@ -21,3 +19,5 @@ export default function ChatRoute() {
     </Page>
   );
 }
+
+export default loadedLater(ChatRoute);

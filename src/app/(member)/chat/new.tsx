@@ -1,8 +1,8 @@
-import PartnerPicker from "@/messages/components/PartnerPicker";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function NewChatRoute() {
+function NewChatRoute({ PartnerPicker }: LaterParts) {
   const { t } = useTranslation("messages");
   return (
     <Page title={t("picker.title")}>
@@ -10,3 +10,5 @@ export default function NewChatRoute() {
     </Page>
   );
 }
+
+export default loadedLater(NewChatRoute);

@@ -1,7 +1,9 @@
-import MemberProfile from "@/profile/components/MemberProfile";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useLocalSearchParams } from "expo-router";
 
-export default function MemberRoute() {
+function MemberRoute({ MemberProfile }: LaterParts) {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <MemberProfile userId={id} />;
 }
+
+export default loadedLater(MemberRoute);

@@ -1,10 +1,10 @@
-import ReportQueue from "@/moderation/components/ReportQueue";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import IconButton from "@/ui/IconButton";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function ModerationRoute() {
+function ModerationRoute({ ReportQueue }: LaterParts) {
   const { t } = useTranslation("moderation");
   return (
     <StaffPage
@@ -25,3 +25,5 @@ export default function ModerationRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(ModerationRoute);

@@ -1,8 +1,8 @@
-import StaffLog from "@/moderation/components/StaffLog";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function StaffLogRoute() {
+function StaffLogRoute({ StaffLog }: LaterParts) {
   const { t } = useTranslation("moderation");
   return (
     <StaffPage needs="moderator" title={t("log.title")}>
@@ -10,3 +10,5 @@ export default function StaffLogRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(StaffLogRoute);

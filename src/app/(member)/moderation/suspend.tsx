@@ -1,9 +1,10 @@
 import StaffPage from "@/moderation/components/StaffPage";
-import SuspendForm, { type SuspendParams } from "@/moderation/components/SuspendForm";
+import type { SuspendParams } from "@/moderation/components/SuspendForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function SuspendRoute() {
+function SuspendRoute({ SuspendForm }: LaterParts) {
   const { t } = useTranslation("moderation");
   const params = useLocalSearchParams<SuspendParams>();
   return (
@@ -12,3 +13,5 @@ export default function SuspendRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(SuspendRoute);

@@ -1,8 +1,8 @@
-import DeletionForm from "@/privacy/components/DeletionForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function DeletionRoute() {
+function DeletionRoute({ DeletionForm }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("deletion.title")}>
@@ -10,3 +10,5 @@ export default function DeletionRoute() {
     </Page>
   );
 }
+
+export default loadedLater(DeletionRoute);

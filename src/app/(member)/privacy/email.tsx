@@ -1,8 +1,8 @@
-import EmailForm from "@/privacy/components/EmailForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function EmailRoute() {
+function EmailRoute({ EmailForm }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("email.title")}>
@@ -10,3 +10,5 @@ export default function EmailRoute() {
     </Page>
   );
 }
+
+export default loadedLater(EmailRoute);

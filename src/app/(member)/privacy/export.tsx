@@ -1,8 +1,8 @@
-import DataExport from "@/privacy/components/DataExport";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function DataExportRoute() {
+function DataExportRoute({ DataExport }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("export.title")}>
@@ -10,3 +10,5 @@ export default function DataExportRoute() {
     </Page>
   );
 }
+
+export default loadedLater(DataExportRoute);

@@ -1,8 +1,8 @@
-import PrivacyOverview from "@/privacy/components/PrivacyOverview";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function PrivacyRoute() {
+function PrivacyRoute({ PrivacyOverview }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("overview.title")}>
@@ -10,3 +10,5 @@ export default function PrivacyRoute() {
     </Page>
   );
 }
+
+export default loadedLater(PrivacyRoute);

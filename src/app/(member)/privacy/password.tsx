@@ -1,8 +1,8 @@
-import PasswordForm from "@/privacy/components/PasswordForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function PasswordRoute() {
+function PasswordRoute({ PasswordForm }: LaterParts) {
   const { t } = useTranslation("privacy");
   return (
     <Page title={t("password.title")}>
@@ -10,3 +10,5 @@ export default function PasswordRoute() {
     </Page>
   );
 }
+
+export default loadedLater(PasswordRoute);

@@ -1,8 +1,8 @@
-import ProfileForm from "@/profile/components/ProfileForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function EditProfileRoute() {
+function EditProfileRoute({ ProfileForm }: LaterParts) {
   const { t } = useTranslation("profile");
   return (
     <Page title={t("edit.title")}>
@@ -10,3 +10,5 @@ export default function EditProfileRoute() {
     </Page>
   );
 }
+
+export default loadedLater(EditProfileRoute);

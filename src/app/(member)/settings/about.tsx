@@ -1,8 +1,8 @@
-import AboutNefes from "@/settings/components/AboutNefes";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function AboutRoute() {
+function AboutRoute({ AboutNefes }: LaterParts) {
   const { t } = useTranslation("settings");
   return (
     <Page title={t("about.title")}>
@@ -10,3 +10,5 @@ export default function AboutRoute() {
     </Page>
   );
 }
+
+export default loadedLater(AboutRoute);

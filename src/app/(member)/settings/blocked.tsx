@@ -1,8 +1,8 @@
-import BlockedList from "@/friends/components/BlockedList";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function BlockedRoute() {
+function BlockedRoute({ BlockedList }: LaterParts) {
   const { t } = useTranslation("friends");
   return (
     <Page title={t("blocked.title")}>
@@ -10,3 +10,5 @@ export default function BlockedRoute() {
     </Page>
   );
 }
+
+export default loadedLater(BlockedRoute);

@@ -1,8 +1,8 @@
-import SettingsList from "@/settings/components/SettingsList";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function SettingsRoute() {
+function SettingsRoute({ SettingsList }: LaterParts) {
   const { t } = useTranslation("settings");
   return (
     <Page title={t("title")}>
@@ -10,3 +10,5 @@ export default function SettingsRoute() {
     </Page>
   );
 }
+
+export default loadedLater(SettingsRoute);

@@ -1,8 +1,8 @@
-import WarningsPanel from "@/settings/components/WarningsPanel";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function WarningsRoute() {
+function WarningsRoute({ WarningsPanel }: LaterParts) {
   const { t } = useTranslation("settings");
   return (
     <Page title={t("warnings")}>
@@ -10,3 +10,5 @@ export default function WarningsRoute() {
     </Page>
   );
 }
+
+export default loadedLater(WarningsRoute);

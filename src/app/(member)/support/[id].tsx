@@ -1,9 +1,9 @@
-import MyTicket from "@/support/components/MyTicket";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function TicketRoute() {
+function TicketRoute({ MyTicket }: LaterParts) {
   const { t } = useTranslation("support");
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
@@ -12,3 +12,5 @@ export default function TicketRoute() {
     </Page>
   );
 }
+
+export default loadedLater(TicketRoute);

@@ -1,8 +1,8 @@
-import MyTickets from "@/support/components/MyTickets";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function SupportRoute() {
+function SupportRoute({ MyTickets }: LaterParts) {
   const { t } = useTranslation("support");
   return (
     <Page title={t("title")}>
@@ -10,3 +10,5 @@ export default function SupportRoute() {
     </Page>
   );
 }
+
+export default loadedLater(SupportRoute);

@@ -1,8 +1,8 @@
-import TicketForm from "@/support/components/TicketForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
-export default function NewTicketRoute() {
+function NewTicketRoute({ TicketForm }: LaterParts) {
   const { t } = useTranslation("support");
   return (
     <Page title={t("write")}>
@@ -10,3 +10,5 @@ export default function NewTicketRoute() {
     </Page>
   );
 }
+
+export default loadedLater(NewTicketRoute);

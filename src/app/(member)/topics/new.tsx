@@ -1,10 +1,9 @@
-import NewTopicForm from "@/forum/components/NewTopicForm";
-import ShareDive from "@/forum/components/ShareDive";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function NewTopicRoute() {
+function NewTopicRoute({ NewTopicForm, ShareDive }: LaterParts) {
   const { t } = useTranslation("forum");
   const { categoryId, diveId } = useLocalSearchParams<{ categoryId?: string; diveId?: string }>();
   return (
@@ -17,3 +16,5 @@ export default function NewTopicRoute() {
     </Page>
   );
 }
+
+export default loadedLater(NewTopicRoute);

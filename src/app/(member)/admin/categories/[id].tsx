@@ -1,9 +1,9 @@
-import CategoryEditor from "@/admin/components/CategoryEditor";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function CategoryEditorRoute() {
+function CategoryEditorRoute({ CategoryEditor }: LaterParts) {
   const { t } = useTranslation("admin");
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
@@ -12,3 +12,5 @@ export default function CategoryEditorRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(CategoryEditorRoute);

@@ -1,8 +1,8 @@
-import CategoryOrder from "@/admin/components/CategoryOrder";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function AdminCategoriesRoute() {
+function AdminCategoriesRoute({ CategoryOrder }: LaterParts) {
   const { t } = useTranslation("admin");
   return (
     <StaffPage needs="admin" title={t("categories.title")}>
@@ -10,3 +10,5 @@ export default function AdminCategoriesRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(AdminCategoriesRoute);

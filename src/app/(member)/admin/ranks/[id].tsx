@@ -1,9 +1,9 @@
-import RankEditor from "@/admin/components/RankEditor";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function RankEditorRoute() {
+function RankEditorRoute({ RankEditor }: LaterParts) {
   const { t } = useTranslation("admin");
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
@@ -12,3 +12,5 @@ export default function RankEditorRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(RankEditorRoute);

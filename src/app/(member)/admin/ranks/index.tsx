@@ -1,8 +1,8 @@
-import RankLadder from "@/admin/components/RankLadder";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function AdminRanksRoute() {
+function AdminRanksRoute({ RankLadder }: LaterParts) {
   const { t } = useTranslation("admin");
   return (
     <StaffPage needs="admin" title={t("ranks.title")}>
@@ -10,3 +10,5 @@ export default function AdminRanksRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(AdminRanksRoute);

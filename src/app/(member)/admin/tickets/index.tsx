@@ -1,8 +1,8 @@
-import TicketInbox from "@/admin/components/TicketInbox";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function TicketInboxRoute() {
+function TicketInboxRoute({ TicketInbox }: LaterParts) {
   const { t } = useTranslation("admin");
   return (
     <StaffPage needs="admin" title={t("tickets.title")}>
@@ -10,3 +10,5 @@ export default function TicketInboxRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(TicketInboxRoute);

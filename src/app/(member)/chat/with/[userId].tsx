@@ -1,9 +1,9 @@
-import OpenChat from "@/messages/components/OpenChat";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function ChatWithRoute() {
+function ChatWithRoute({ OpenChat }: LaterParts) {
   const { t } = useTranslation("shell");
   const { userId } = useLocalSearchParams<{ userId: string }>();
   return (
@@ -12,3 +12,5 @@ export default function ChatWithRoute() {
     </Page>
   );
 }
+
+export default loadedLater(ChatWithRoute);

@@ -1,11 +1,10 @@
-import RolePicker from "@/admin/components/RolePicker";
-import MemberRecord from "@/moderation/components/MemberRecord";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import IconButton from "@/ui/IconButton";
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function MemberRecordRoute() {
+function MemberRecordRoute({ RolePicker, MemberRecord }: LaterParts) {
   const { t } = useTranslation("moderation");
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
@@ -24,3 +23,5 @@ export default function MemberRecordRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(MemberRecordRoute);

@@ -1,8 +1,8 @@
-import MemberDirectory from "@/moderation/components/MemberDirectory";
 import StaffPage from "@/moderation/components/StaffPage";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useTranslation } from "react-i18next";
 
-export default function MemberDirectoryRoute() {
+function MemberDirectoryRoute({ MemberDirectory }: LaterParts) {
   const { t } = useTranslation("moderation");
   return (
     <StaffPage needs="moderator" title={t("members.title")}>
@@ -10,3 +10,5 @@ export default function MemberDirectoryRoute() {
     </StaffPage>
   );
 }
+
+export default loadedLater(MemberDirectoryRoute);

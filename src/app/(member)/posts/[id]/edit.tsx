@@ -1,9 +1,9 @@
-import EditPostForm from "@/forum/components/EditPostForm";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-export default function EditPostRoute() {
+function EditPostRoute({ EditPostForm }: LaterParts) {
   const { t } = useTranslation("forum");
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
@@ -12,3 +12,5 @@ export default function EditPostRoute() {
     </Page>
   );
 }
+
+export default loadedLater(EditPostRoute);

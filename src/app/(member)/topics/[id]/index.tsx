@@ -1,8 +1,10 @@
-import TopicScreen from "@/forum/components/TopicScreen";
+import { loadedLater, type LaterParts } from "@/shell/loadedLater";
 import { useLocalSearchParams } from "expo-router";
 
-export default function TopicRoute() {
+function TopicRoute({ TopicScreen }: LaterParts) {
   const { id, post, position } = useLocalSearchParams<{ id: string; post?: string; position?: string }>();
   const linked = post ? { post } : { position: Number(position) || undefined };
   return <TopicScreen key={`${id} ${post}`} topicId={id} linked={linked} />;
 }
+
+export default loadedLater(TopicRoute);
