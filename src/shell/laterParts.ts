@@ -17,6 +17,7 @@ export { default as EditPostForm } from "@/forum/components/EditPostForm";
 export { default as ForumSearch } from "@/forum/components/ForumSearch";
 export { default as NewTopicForm } from "@/forum/components/NewTopicForm";
 export { default as ReplyForm } from "@/forum/components/ReplyForm";
+export { default as ReplyTitle } from "@/forum/components/ReplyTitle";
 export { default as ShareDive } from "@/forum/components/ShareDive";
 export { default as TopicScreen } from "@/forum/components/TopicScreen";
 export { default as BlockedList } from "@/friends/components/BlockedList";

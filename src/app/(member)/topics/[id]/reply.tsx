@@ -1,18 +1,8 @@
-<<<<<<< Updated upstream
-import ReplyForm from "@/forum/components/ReplyForm";
-import ReplyTitle from "@/forum/components/ReplyTitle";
-=======
 import { loadedLater, type LaterParts } from "@/shell/loadedLater";
->>>>>>> Stashed changes
 import Page from "@/ui/Page";
 import { useLocalSearchParams } from "expo-router";
 
-<<<<<<< Updated upstream
-export default function ReplyRoute() {
-=======
-function ReplyRoute({ ReplyForm }: LaterParts) {
-  const { t } = useTranslation("forum");
->>>>>>> Stashed changes
+function ReplyRoute({ ReplyForm, ReplyTitle }: LaterParts) {
   const { id, quote } = useLocalSearchParams<{ id: string; quote?: string }>();
   return (
     <Page title={<ReplyTitle topicId={id} />}>
