@@ -5,6 +5,7 @@ import { removeDiscardedFiles } from "@server/media/files";
 import type { Erasure } from "@server/personalData";
 import { declaredData } from "@server/privacy/declarations";
 import { queuePartingMail } from "@server/privacy/partingMail";
+import { waitForTurn } from "@server/privacy/requests";
 import type { Services } from "@server/services";
 
 async function isDelayed(db: Db, services: Services, memberId: string): Promise<boolean> {
@@ -13,6 +14,7 @@ async function isDelayed(db: Db, services: Services, memberId: string): Promise<
 }
 
 async function eraseRecords(db: Db, services: Services, requestId: string): Promise<void> {
+  await waitForTurn(db);
   const due = await db.maybe<Erasure & { mayWait: boolean }>(sql`
     select user_id as member_id, erase_posts, now() < erase_at + make_interval(days => ${DIVE_WAIT_DAYS}) as may_wait
     from deletion_requests where id = ${requestId} and status = 'pending' and erase_at <= now() for update`);

@@ -33,6 +33,11 @@ export async function listRequests(db: Db, cursor: string | undefined): Promise<
   return pageOf(rows, PAGE_SIZE, ({ status, requestedAt, id }) => [status, requestedAt, id]);
 }
 
+/** Requests and erasures take turns: those of two friends touch the same rows from opposite ends, and would deadlock. */
+export async function waitForTurn(db: Db): Promise<void> {
+  await db.run(sql`select pg_advisory_xact_lock(hashtextextended('deletion', 0))`);
+}
+
 /** Hides the member from everyone else, or shows them again. */
 async function setLeaving(db: Db, memberId: string, leaving: boolean): Promise<void> {
   await db.run(sql`update users set leaving = ${leaving} where id = ${memberId}`);
@@ -50,6 +55,7 @@ export async function requestDeletion(
   { db, member, services }: MemberContext,
   erasePosts: boolean,
 ): Promise<DeletionRequest> {
+  await waitForTurn(db);
   // A plain `for update` would hold up an alert to this member.
   const { leaving } = await db.one<{ leaving: boolean }>(
     sql`select leaving from users where id = ${member.id} for no key update`,

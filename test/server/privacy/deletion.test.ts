@@ -97,3 +97,22 @@ test("the admin's list has pending requests first, by name, and pages through al
     idsOf(await server.query("select id from deletion_requests")),
   );
 });
+
+test("friends who are each other's contacts can leave, and be erased, at the same moment", async () => {
+  const members = await Promise.all([1, 2, 3].map(() => server.register()));
+  await befriend(...members);
+  await befriend(members[1], members[2]);
+  for (const member of members) {
+    for (const { id: userId } of members.filter((other) => other !== member)) {
+      await member.put(`/emergency-contacts/${userId}`);
+      const { id } = await member.post("/conversations", { userId });
+      await member.post(`/conversations/${id}/messages`, { id: randomUUID(), body: "Hoşça kal" });
+    }
+  }
+  const requests = await Promise.all(members.map((member) => askForDeletion(member)));
+  const done = await Promise.all(
+    requests.map(({ id }) => admin.post(`/admin/deletion-requests/${id}/process`)),
+  );
+  expect(done.map(({ status }) => status)).toEqual(["done", "done", "done"]);
+  expect(await server.query("select from conversations where user_a is null and user_b is null")).toEqual([]);
+});
