@@ -108,6 +108,9 @@ test("the editor names each wrong value, hints without blocking, and offers earl
   await expect(card(page, "Dusky grouper")).toContainText("protected all year");
   await expect(card(page, "Silver-cheeked toadfish")).toContainText("can kill, even cooked");
   await control(page, "Remove: Dusky grouper").click();
+  await expect(card(page, "Dusky grouper")).toBeHidden();
+  await page.reload();
+  await expect(shown(page, "Your unsaved changes are back")).toBeVisible();
   await card(page, "White grouper").evaluate((element) => element.scrollIntoView());
   await inspect(page, "dive-editor-catches");
 
@@ -119,6 +122,9 @@ test("the editor names each wrong value, hints without blocking, and offers earl
     maxDepthM: 18.5,
     catches: [{ lengthCm: 42 }, { species: "Silver-cheeked toadfish" }, { species: "Zargana", count: 4 }],
   });
+  await control(page, "Add dive").click();
+  await fillIn(page, { Duration: "5" });
+  await expect(field(page, "Place")).toHaveValue("");
 });
 
 test("a dive keeps its own clock and figures when it is edited in another time zone, and can be shared and deleted", async ({

@@ -19,6 +19,7 @@ const CLEARER: Record<string, string> = {
   "date invalid": "not_a_date",
   "durationMin not_a_number": "not_minutes",
   "weightKg not_a_number": "not_a_weight",
+  "count not_a_number": "not_whole",
   "lat invalid": "half_a_position",
 };
 

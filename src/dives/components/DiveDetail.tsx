@@ -7,12 +7,12 @@ import FishMark from "@/dives/components/FishMark";
 import RefusalNotice from "@/dives/components/RefusalNotice";
 import { useDiveWords } from "@/dives/hooks/useDiveWords";
 import type { LoggedDive } from "@/dives/sync/loggedDive";
+import ChartPosition from "@/map/components/ChartPosition";
 import MapView from "@/map/components/MapView";
 import Body from "@/ui/Body";
 import Row from "@/ui/Row";
 import Section from "@/ui/Section";
 import Text from "@/ui/Text";
-import { inDegreesAndMinutes } from "@domain/coordinates";
 import { pinOf } from "@domain/dives/schemas";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -60,9 +60,7 @@ export default function DiveDetail({ dive, profile }: Props) {
       {pin && (
         <Section title={t("fields.pin")} gap={8}>
           <MapView label={t("fields.pin")} pins={[{ ...pin, id: fields.id }]} />
-          <Text variant="label" selectable>
-            {inDegreesAndMinutes(pin)}
-          </Text>
+          <ChartPosition variant="label" position={pin} />
         </Section>
       )}
       <Text variant="small" color="muted">

@@ -7,19 +7,17 @@ import AttachmentTray from "@/media/components/AttachmentTray";
 import Body from "@/ui/Body";
 import Button from "@/ui/Button";
 import Callout from "@/ui/Callout";
+import Divider from "@/ui/Divider";
 import Footer from "@/ui/Footer";
 import Section from "@/ui/Section";
 import Text from "@/ui/Text";
 import TextField from "@/ui/TextField";
-import { themedSheet } from "@/ui/theme";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 export default function DiveEditor(start: EditorStart) {
   const { t } = useTranslation("dives");
   const { control, attachments, submit, busy, failure } = useDiveEditor(start);
-  const styles = useSheet();
   const { errors } = useFormState({ control });
 
   return (
@@ -29,15 +27,15 @@ export default function DiveEditor(start: EditorStart) {
           <StartFields control={control} />
           <PlaceFields control={control} />
         </Section>
-        <View style={styles.rule} />
+        <Divider />
         <Section title={t("editor.inTheWater")} gap={10}>
           <FigureFields control={control} />
         </Section>
-        <View style={styles.rule} />
+        <Divider />
         <Section title={t("fields.catches")} gap={10}>
           <CatchRows control={control} />
         </Section>
-        <View style={styles.rule} />
+        <Divider />
         <Section title={t("fields.media")} gap={10}>
           <AttachmentTray attachments={attachments} />
         </Section>
@@ -61,7 +59,3 @@ export default function DiveEditor(start: EditorStart) {
     </>
   );
 }
-
-const useSheet = themedSheet((colors) => ({
-  rule: { height: StyleSheet.hairlineWidth, marginTop: 4, backgroundColor: colors.hairline },
-}));

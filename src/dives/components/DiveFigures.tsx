@@ -10,16 +10,12 @@ export default function DiveFigures({ fields }: { fields: DiveFields }) {
   const tile = (label: string, value: number | null, unit?: string) =>
     value === null ? [] : [{ label, value: formats.number(value), unit }];
 
-  return (
-    <FigureTiles
-      columns={3}
-      figures={[
-        ...tile(t("fields.durationMin"), fields.durationMin, t("units.min")),
-        ...tile(t("detail.water"), fields.waterTempC, t("units.celsius")),
-        ...tile(t("fields.visibilityM"), fields.visibilityM, t("units.m")),
-        ...tile(t("fields.descentCount"), fields.descentCount),
-        ...tile(t("fields.longestDescentS"), fields.longestDescentS, t("units.s")),
-      ]}
-    />
-  );
+  const figures = [
+    ...tile(t("fields.durationMin"), fields.durationMin, t("units.min")),
+    ...tile(t("detail.water"), fields.waterTempC, t("units.celsius")),
+    ...tile(t("fields.visibilityM"), fields.visibilityM, t("units.m")),
+    ...tile(t("fields.descentCount"), fields.descentCount),
+    ...tile(t("fields.longestDescentS"), fields.longestDescentS, t("units.s")),
+  ];
+  return <FigureTiles columns={figures.length === 4 ? 2 : 3} figures={figures} />;
 }

@@ -22,7 +22,7 @@ type Props = {
 export default function SyncMark({ dive, quiet }: Props) {
   const { t } = useTranslation("dives");
   const state = syncStateOf(dive);
-  const label = t(`sync.${state}`);
+  const label = t(state === "refused" && !dive.refusal ? "sync.fileRefused" : `sync.${state}`);
   if (!quiet || state !== "synced") return <Badge label={label} {...LOOKS[state]} />;
   return (
     <View style={styles.plain}>

@@ -1,5 +1,6 @@
 import { blankDive, typedDiveOf, typedDiveSchema, type DivePrefill } from "@/dives/diveForm";
 import { diveLogOf } from "@/dives/diveLog";
+import { useDiveDraft } from "@/dives/hooks/useDiveDraft";
 import { requestSync } from "@/dives/hooks/useDiveSync";
 import { shownMedia, type LoggedDive } from "@/dives/sync/loggedDive";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -42,6 +43,8 @@ export function useDiveEditor({ opened, prefill = {} }: EditorStart) {
       void requestSync();
     },
   });
+
+  useDiveDraft(form.form, { start: defaults, isNew: !opened, isPrefilled: Boolean(prefill.date) });
 
   const { isDirty } = useFormState({ control: form.control });
   const release = useLeaveGuard(isDirty || added.length + removedIds.length > 0);

@@ -4,6 +4,7 @@ import ReportView from "@/logbook/components/ReportView";
 import SendingView from "@/logbook/components/SendingView";
 import { useImportFlow } from "@/logbook/hooks/useImportFlow";
 import Body from "@/ui/Body";
+import Divider from "@/ui/Divider";
 
 export default function Logbook() {
   const { step, pick, confirm, retry, restart } = useImportFlow();
@@ -22,6 +23,7 @@ export default function Logbook() {
   return (
     <Body>
       <ImportSection onPick={pick} />
+      <Divider />
       <ExportSection />
     </Body>
   );

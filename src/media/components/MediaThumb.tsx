@@ -23,7 +23,7 @@ export default function MediaThumb({ item, size }: Props) {
       aria-hidden
       style={[styles.frame, size ? { width: size, height: size, borderRadius: 12 } : styles.filling]}
     >
-      <Icon name={item.kind} color="muted" />
+      {item.kind === "photo" && <Icon name="photo" color="muted" />}
       {preview && <Image source={preview} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
       {item.kind === "video" && (
         <View style={styles.play}>
