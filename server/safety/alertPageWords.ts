@@ -53,7 +53,7 @@ const tr: typeof en = {
   dueOut: (time) => `Planlanan çıkış: ${time}`,
   whatToDo: "Ne yapmalısın?",
   callDiver: (diver) => `Hemen dalgıcı ara: ${diver}`,
-  call112: "Cevap vermezse 112'yi ara ve aşağıdaki metni oku.",
+  call112: "Yanıt vermezse 112'yi ara ve aşağıdaki metni oku.",
   call112Button: "112'yi ara",
   stayOut: "Kendin suya girme.",
   readAloud: "112'ye bunu oku",

@@ -81,7 +81,7 @@ const tr: NoticeWords = {
   alert: (diver, endAt) => ({
     title: `Acil: ${diver} dalıştan vaktinde dönmedi`,
     body:
-      `${diver} sudan çıktığını bildirmedi. Onu hemen ara. Cevap vermezse 112'yi ara. Kendin suya girme. ` +
+      `${diver} sudan çıktığını bildirmedi. Onu hemen ara. Yanıt vermezse 112'yi ara. Kendin suya girme. ` +
       `Planlanan çıkış saati: ${CLOCKS.tr(endAt)}.`,
   }),
   late: (minutes) => `Nefes'teki bir kesinti yüzünden bu uyarı ${minutes} dakika gecikti.`,
@@ -124,7 +124,7 @@ const tr: NoticeWords = {
   chosen: (diver) => ({
     title: `${diver} seni acil durum kişisi seçti`,
     body:
-      `${diver} dalıştan vaktinde dönmezse Nefes sana haber verir. O zaman önce onu, cevap vermezse 112'yi ara. ` +
+      `${diver} dalıştan vaktinde dönmezse Nefes sana haber verir. O zaman önce onu, yanıt vermezse 112'yi ara. ` +
       "Bildirimlerini açık tut. İstersen Acil durum kişileri ekranından bu görevi bırakabilirsin.",
   }),
   staysOn: (diver) => ({

@@ -124,7 +124,7 @@ test("I surfaced with no signal survives a restart and a forced sign-out, and en
   await expect(shown(watching, `${diver.username} is safe`)).toBeVisible();
 });
 
-test("a lost Start says that it may be running until it knows, and is never sent again", async ({
+test("a lost Start or Cancel says that the timer is in doubt until it knows, and is never sent again", async ({
   open,
   server,
 }) => {
@@ -134,11 +134,11 @@ test("a lost Start says that it may be running until it knows, and is never sent
   await page.reload();
   let signal = "good";
   await page.route("**/api/**", async (route) => {
-    const isStart = route.request().method() === "POST" && route.request().url().endsWith("/dive-sessions");
-    const answerLost = isStart && signal === "loses the answer";
-    if (isStart) signal = "gone";
+    const isChange = route.request().method() === "POST" && route.request().url().includes("/dive-sessions");
+    const answerLost = isChange && signal === "loses the answer";
+    if (isChange) signal = "gone";
     if (answerLost) await route.fetch();
-    await (isStart || signal === "gone" ? route.abort() : route.continue());
+    await (isChange || signal === "gone" ? route.abort() : route.continue());
   });
 
   await field(page, "Location").fill("Datça, Palamutbükü");
@@ -157,8 +157,14 @@ test("a lost Start says that it may be running until it knows, and is never sent
   signal = "good";
   await expect(page.getByRole("timer")).toBeVisible();
 
+  signal = "loses the answer";
   await control(page, "Cancel").click();
   await control(page, "Cancel the timer").click();
+  await expect(shown(page, "The timer may have stopped")).toBeVisible();
+  await page.reload();
+  await expect(shown(page, "The timer may have stopped")).toBeVisible();
+  await inspect(page, "cancel-unconfirmed");
+  signal = "good";
   await expect(shown(page, "Timer cancelled")).toBeVisible();
   expect(await server.query("select state from dive_sessions")).toEqual([{ state: "cancelled" }]);
   await shown(page, "Same as last time").click();

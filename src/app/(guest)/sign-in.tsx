@@ -1,5 +1,5 @@
 import SignInForm from "@/account/components/SignInForm";
-import WaitingReportNotice from "@/safety/components/WaitingReportNotice";
+import SignedOutNotice from "@/safety/components/SignedOutNotice";
 import Page from "@/ui/Page";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +7,7 @@ export default function SignInRoute() {
   const { t } = useTranslation("account");
   return (
     <Page title={t("signIn.title")}>
-      <WaitingReportNotice />
+      <SignedOutNotice />
       <SignInForm />
     </Page>
   );

@@ -1,7 +1,7 @@
 import "@test/support/phoneMocks";
 import OwnTimerCard from "@/safety/components/OwnTimerCard";
 import SafeDive from "@/safety/components/SafeDive";
-import WaitingReportNotice from "@/safety/components/WaitingReportNotice";
+import SignedOutNotice from "@/safety/components/SignedOutNotice";
 import WatchedDive from "@/safety/components/WatchedDive";
 import { fetchStatus } from "@/safety/timerActions";
 import { keptForAnyone } from "@/safety/timerStore";
@@ -62,7 +62,7 @@ test("a timer whose last contact was erased says that nobody would be alerted", 
 
 test("Sign in says that a forced sign-out has not stopped the timer", async () => {
   await fetchStatus((await diverWith(sessionWith())).me.id);
-  renderInApp(<WaitingReportNotice />);
+  renderInApp(<SignedOutNotice />);
   await elapse();
   expect(screen.getByText(/Being signed out does not stop it/)).toBeVisible();
 });

@@ -20,7 +20,7 @@ async function findLooseEnd() {
 }
 
 /** For the sign-in screen: a forced sign-out left a timer running, or an "I surfaced" unsent. It names nobody. */
-export default function WaitingReportNotice() {
+export default function SignedOutNotice() {
   const { t } = useTranslation("safety");
   const when = useWhen();
   const { data } = useQuery({ queryKey: ["looseTimer"], queryFn: findLooseEnd, networkMode: "always" });
