@@ -1,7 +1,7 @@
 import { readTopicLink, type TopicLink } from "@domain/forum/links";
 import { addSpan, spansOf, type Span } from "@domain/forum/spans";
 
-export type TextBlock =
+type TextBlock =
   | { kind: "paragraph" | "heading"; spans: Span[] }
   | { kind: "item"; marker: string; depth: number; spans: Span[] };
 export type RichBlock = TextBlock | { kind: "card"; link: TopicLink };

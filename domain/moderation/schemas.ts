@@ -1,7 +1,7 @@
 import { REPORT_REASONS } from "@domain/moderation/reasons";
 import { text, uuid, z } from "@domain/schema";
 
-export const TARGET_TYPES = ["post", "topic", "user", "message"] as const;
+const TARGET_TYPES = ["post", "topic", "user", "message"] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 export const reportTarget = z.object({ targetType: z.enum(TARGET_TYPES), targetId: uuid });
