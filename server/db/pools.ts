@@ -1,5 +1,5 @@
 import type { Role } from "@domain/account/member";
-import { columnTypes, dbOn, type Db } from "@server/db/queries";
+import { columnTypes, dbOn, sql, type Db } from "@server/db/queries";
 import { userInfo } from "node:os";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -23,6 +23,8 @@ export interface DbPool extends Db {
   transaction<Result>(work: (db: Db, client: pg.PoolClient) => Promise<Result>): Promise<Result>;
   /** A transaction in which `current_member()` is the owner of this sign-in. */
   transactionAs<Result>(signInId: string, work: (db: Db, caller: Caller) => Promise<Result>): Promise<Result>;
+  /** Runs each select as the owner of this sign-in, in one round trip and a transaction of its own. */
+  readerAs(signInId: string): Db;
 }
 
 export interface Pools {
@@ -78,6 +80,14 @@ function openPool(config: pg.PoolConfig, log: Logger): DbPool {
         if (!member) throw new SignInEnded();
         return work(dbOn(client), { ...member, signInId });
       }),
+    // The lateral reference and the offset make the member enter before any policy asks who they are.
+    readerAs: (signInId) =>
+      dbOn(
+        pool,
+        (query) => sql`
+        select found.* from enter_to_read(${signInId}) entered,
+          lateral (select * from (${query}) wanted where entered offset 0) found`,
+      ),
   };
 }
 

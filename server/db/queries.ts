@@ -36,8 +36,10 @@ function camelCase(column: string): string {
   return column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 
-export function dbOn(connection: pg.Pool | pg.ClientBase): Db {
-  async function many<Row>({ text, values }: Sql): Promise<Row[]> {
+/** `wrap` rewrites each query before it is sent. */
+export function dbOn(connection: pg.Pool | pg.ClientBase, wrap = (query: Sql) => query): Db {
+  async function many<Row>(query: Sql): Promise<Row[]> {
+    const { text, values } = wrap(query);
     const statement = statementFor(text);
     const { rows, fields } = await connection.query({ name: statement.name, text, values, rowMode: "array" });
     const keys = (statement.keys ??= fields.map((field) => camelCase(field.name)));
@@ -56,7 +58,8 @@ export function dbOn(connection: pg.Pool | pg.ClientBase): Db {
       if (!row) throw new NoRow();
       return row;
     },
-    async run({ text, values }) {
+    async run(query) {
+      const { text, values } = wrap(query);
       const { rowCount } = await connection.query({ name: statementFor(text).name, text, values });
       return rowCount ?? 0;
     },

@@ -5,7 +5,7 @@ import { raw, sql } from "@server/db/queries";
 import { isBlocked, presentAuthor, type AuthoredRow } from "@server/forum/authors";
 import { presentTopic, TOPIC_COLUMNS, whyTopicIsMissing, type TopicRow } from "@server/forum/topics";
 import { readCursor, writeCursor } from "@server/http/cursor";
-import type { MemberContext } from "@server/http/route";
+import type { GuestContext } from "@server/http/route";
 import { mediaOf, presentMedia, type MediaRow } from "@server/media/attachments";
 
 type PostRow = Omit<AuthoredRow<Post>, "quote" | "media"> & {
@@ -41,7 +41,7 @@ function presentPost(signer: Signer, row: PostRow): Post {
   };
 }
 
-export async function findPost({ db, services }: MemberContext, postId: string): Promise<Post> {
+export async function findPost({ db, services }: GuestContext, postId: string): Promise<Post> {
   const row = await db.one<PostRow>(sql`select ${POST_COLUMNS} from posts p where p.id = ${postId}`);
   return presentPost(services.signer, row);
 }
@@ -53,7 +53,7 @@ const PAGE = raw(String(FORUM_PAGE_SIZE));
  * subselect, because row-level security keeps a sum out of an index condition.
  */
 export async function topicPage(
-  { db, services }: MemberContext,
+  { db, services }: GuestContext,
   topicId: string,
   query: TopicPageQuery,
 ): Promise<TopicPage> {

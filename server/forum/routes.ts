@@ -6,23 +6,23 @@ import { listTopics } from "@server/forum/topicList";
 import { findTopic, latestTopics, topicsOfMember } from "@server/forum/topics";
 import * as writing from "@server/forum/writing";
 import { HOUR_S } from "@server/http/rateLimits";
-import { memberRoute } from "@server/http/route";
+import { memberRoute, readingRoute } from "@server/http/route";
 import { copyPhotos } from "@server/media/attachments";
 
 const writesPerHour = (count: number) => ({ community: true, limits: [{ count, perS: HOUR_S }] });
 
 export const forumRoutes = [
-  memberRoute(forumApi.statistics, {}, ({ db }) => forumStatistics(db)),
-  memberRoute(forumApi.categories, {}, async ({ db }) => ({ items: await listCategories(db) })),
-  memberRoute(forumApi.topics, {}, (context) => listTopics(context, context.params.id, context.query)),
-  memberRoute(forumApi.latestTopics, {}, async (context) => ({ items: await latestTopics(context) })),
-  memberRoute(forumApi.memberTopics, {}, async (context) => ({
+  readingRoute(forumApi.statistics, ({ db }) => forumStatistics(db)),
+  readingRoute(forumApi.categories, async ({ db }) => ({ items: await listCategories(db) })),
+  readingRoute(forumApi.topics, (context) => listTopics(context, context.params.id, context.query)),
+  readingRoute(forumApi.latestTopics, async (context) => ({ items: await latestTopics(context) })),
+  readingRoute(forumApi.memberTopics, async (context) => ({
     items: await topicsOfMember(context, context.params.userId),
   })),
-  memberRoute(forumApi.topic, {}, (context) => findTopic(context, context.params.id)),
-  memberRoute(forumApi.posts, {}, (context) => topicPage(context, context.params.id, context.query)),
-  memberRoute(forumApi.post, {}, (context) => findPost(context, context.params.id)),
-  memberRoute(forumApi.search, {}, (context) => searchForum(context, context.query)),
+  readingRoute(forumApi.topic, (context) => findTopic(context, context.params.id)),
+  readingRoute(forumApi.posts, (context) => topicPage(context, context.params.id, context.query)),
+  readingRoute(forumApi.post, (context) => findPost(context, context.params.id)),
+  readingRoute(forumApi.search, (context) => searchForum(context, context.query)),
 
   memberRoute(forumApi.openTopic, writesPerHour(30), (context) => writing.openTopic(context, context.body)),
   memberRoute(forumApi.reply, writesPerHour(200), (context) =>

@@ -8,7 +8,7 @@ import { sql, type Db } from "@server/db/queries";
 import { isBlocked, presentAuthor, type AuthoredRow } from "@server/forum/authors";
 import { candidateWords, excerptOf, markWords } from "@server/forum/excerpts";
 import { pageOf, readCursor } from "@server/http/cursor";
-import type { MemberContext } from "@server/http/route";
+import type { GuestContext } from "@server/http/route";
 
 type HitRow = Omit<AuthoredRow<SearchHit>, "markedTitle" | "excerpt"> & { body: string };
 
@@ -41,7 +41,7 @@ async function foundWords(db: Db, typed: string, texts: string[]): Promise<Set<s
 }
 
 export async function searchForum(
-  { db, services }: MemberContext,
+  { db, services }: GuestContext,
   query: SearchQuery,
 ): Promise<Paged<SearchHit>> {
   const page = pageOf(await selectHits(db, query), FORUM_PAGE_SIZE, (last) => [last.createdAt, last.id]);

@@ -5,7 +5,7 @@ import { instant, uuid, z } from "@domain/schema";
 import { empty, join, raw, sql, type Sql } from "@server/db/queries";
 import { presentTopic, TOPIC_COLUMNS, type TopicRow } from "@server/forum/topics";
 import { pageOf, readCursor } from "@server/http/cursor";
-import type { MemberContext } from "@server/http/route";
+import type { GuestContext } from "@server/http/route";
 
 /** Where the last page ended, and what the database held when the first one was read. */
 const listPlace = z.object({
@@ -73,7 +73,7 @@ function laterPage(scope: Sql, keys: SortKeys, place: ListPlace): Sql {
 }
 
 export async function listTopics(
-  { db, services }: MemberContext,
+  { db, services }: GuestContext,
   categoryId: number,
   { filter, cursor }: TopicListQuery,
 ): Promise<Paged<Topic>> {

@@ -3,7 +3,7 @@ import type { Signer } from "@server/crypto/signer";
 import { sql, type Db, type Sql } from "@server/db/queries";
 import { isBlocked, presentAuthor, type AuthoredRow } from "@server/forum/authors";
 import { Problem } from "@server/http/problem";
-import type { MemberContext } from "@server/http/route";
+import type { GuestContext } from "@server/http/route";
 
 export type TopicRow = AuthoredRow<Topic>;
 
@@ -17,15 +17,15 @@ export const TOPIC_COLUMNS = sql`
   ) + 1 as unread_from`;
 
 export function presentTopic(signer: Signer, row: TopicRow): Topic {
-  return { ...row, ...presentAuthor(signer, row.author) };
+  return Object.assign(row, presentAuthor(signer, row.author));
 }
 
-async function selectTopics({ db, services }: MemberContext, choice: Sql): Promise<Topic[]> {
+async function selectTopics({ db, services }: GuestContext, choice: Sql): Promise<Topic[]> {
   const rows = await db.many<TopicRow>(sql`select ${TOPIC_COLUMNS} from topics t ${choice}`);
   return rows.map((row) => presentTopic(services.signer, row));
 }
 
-export function latestTopics(context: MemberContext): Promise<Topic[]> {
+export function latestTopics(context: GuestContext): Promise<Topic[]> {
   return selectTopics(
     context,
     sql`where not t.hidden and not ${isBlocked(sql`t.author_id`)}
@@ -33,7 +33,7 @@ export function latestTopics(context: MemberContext): Promise<Topic[]> {
   );
 }
 
-export function topicsOfMember(context: MemberContext, userId: string): Promise<Topic[]> {
+export function topicsOfMember(context: GuestContext, userId: string): Promise<Topic[]> {
   return selectTopics(
     context,
     sql`where t.author_id = (select id from users where id = ${userId})
@@ -47,7 +47,7 @@ export async function whyTopicIsMissing(db: Db, topicId: string): Promise<Proble
   return new Problem(hidden ? "topic_removed" : "not_found");
 }
 
-export async function findTopic(context: MemberContext, topicId: string): Promise<Topic> {
+export async function findTopic(context: GuestContext, topicId: string): Promise<Topic> {
   const [topic] = await selectTopics(context, sql`where t.id = ${topicId}`);
   if (!topic) throw await whyTopicIsMissing(context.db, topicId);
   return topic;

@@ -1,5 +1,6 @@
 import { hasRole, type Role } from "@domain/account/member";
 import type { Endpoint, Inputs, Received } from "@domain/endpoint";
+import type { Bearer } from "@server/crypto/accessTokens";
 import type { Caller } from "@server/db/pools";
 import type { Db } from "@server/db/queries";
 import { Problem } from "@server/http/problem";
@@ -82,6 +83,31 @@ export function guestRoute<I extends Inputs, Answer>(
   };
 }
 
+function bearerOf(request: Request, { accessTokens }: Services): Bearer {
+  const bearer = accessTokens.read(request.get("authorization")?.replace(/^Bearer /i, "") ?? "");
+  if (!bearer) throw new Problem("unauthorized");
+  return bearer;
+}
+
+/**
+ * A busy route on which any member only selects. Each select checks the sign-in itself, which saves the two round
+ * trips that open and close a transaction. So the answer must come from `db` alone.
+ */
+export function readingRoute<I extends Inputs, Answer>(
+  endpoint: Endpoint<I, Answer>,
+  handle: (context: GuestContext<I>) => Outcome<Answer>,
+): Route {
+  return {
+    endpoint,
+    access: "member",
+    async run(request, _response, services) {
+      const { memberId, signInId } = bearerOf(request, services);
+      const input = await admit(endpoint, {}, request, memberId, services);
+      return handle({ db: services.pools.requests.readerAs(signInId), services, ...input });
+    },
+  };
+}
+
 /** A route that runs in one transaction as the signed-in member. Its rules repeat what the policies enforce. */
 export function memberRoute<I extends Inputs, Answer, Prepared = undefined>(
   endpoint: Endpoint<I, Answer>,
@@ -93,9 +119,7 @@ export function memberRoute<I extends Inputs, Answer, Prepared = undefined>(
     endpoint,
     access,
     async run(request, response, services) {
-      const bearer = services.accessTokens.read(request.get("authorization")?.replace(/^Bearer /i, "") ?? "");
-      if (!bearer) throw new Problem("unauthorized");
-      const { memberId, signInId } = bearer;
+      const { memberId, signInId } = bearerOf(request, services);
       const input = await admit(endpoint, rules, request, memberId, services);
       const prepared = (await rules.prepare?.({
         ...input,

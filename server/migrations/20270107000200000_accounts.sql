@@ -94,6 +94,17 @@ begin
   end if;
 end $$;
 
+-- Starts a request that only reads, from within the statement that reads.
+create function enter_to_read(sign_in uuid) returns boolean
+language plpgsql as $$
+declare
+  is_leaving boolean := (select leaving from enter_as(sign_in));
+begin
+  if is_leaving is null then perform refuse('unauthorized'); end if;
+  if is_leaving then perform refuse('account_leaving'); end if;
+  return true;
+end $$;
+
 create function has_role(needed member_role) returns boolean
 language plpgsql stable security definer set search_path = public as $$
 begin
@@ -116,7 +127,7 @@ return case when u.id is not null then
   json_build_object('id', u.id, 'username', u.username, 'role', u.role, 'rankId', u.rank_id, 'avatarId', u.avatar_id)
 end;
 
-grant execute on function enter_as, has_role, may_write, member_card to nefes_member;
+grant execute on function enter_as, enter_to_read, has_role, may_write, member_card to nefes_member;
 
 -- Every server process closes the sockets of a sign-in that has ended.
 create function announce_sign_out() returns trigger
