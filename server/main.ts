@@ -5,10 +5,12 @@ import { createLog } from "@server/log";
 import { createSmtpMailer } from "@server/mail/mailer";
 import { createGatewaySender } from "@server/push/gateway";
 import { startServer } from "@server/start";
+import { destination } from "pino";
 
 const environment = readEnvironment();
 const { SMTP_URL, MAIL_FROM, PUSH_GATEWAY_URL, APP_ID, LOG_LEVEL, DUTIES } = environment;
-const log = createLog(LOG_LEVEL);
+// In batches and in the background, so that a slow reader of the log holds up no request or alert.
+const log = createLog(LOG_LEVEL, destination({ sync: false, minLength: 8192, periodicFlush: 200 }));
 
 const server = await startServer({
   settings: settingsOf(environment),

@@ -23,10 +23,12 @@ function senderJob(lane: Lane, mostAtOnce: number): Job {
       if (batch.length === 0) return;
 
       const deliver = batchSender(services, pool, lane.channel, notices);
+      // An urgent row may be next in line behind one of these. Other rows gather until the next look.
+      const moreMayWait = lane.urgent || batch.length === room;
       for (const delivery of batch) {
         const sending = deliver(delivery).then(() => {
           underWay.delete(sending);
-          runAgain();
+          if (moreMayWait) runAgain();
         });
         underWay.add(sending);
       }
