@@ -7,6 +7,7 @@ import type { Db } from "@server/db/queries";
 import { features } from "@server/features";
 import { createApp } from "@server/http/app";
 import { createRateLimits } from "@server/http/rateLimits";
+import { createHttpServer } from "@server/http/server";
 import { retentionJob } from "@server/jobs/retention";
 import { startJobs } from "@server/jobs/runner";
 import type { Mailer } from "@server/mail/mailer";
@@ -18,7 +19,6 @@ import type { Services } from "@server/services";
 import type { Settings } from "@server/settings";
 import type { RequestHandler } from "express";
 import { once } from "node:events";
-import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Logger } from "pino";
 
@@ -40,8 +40,6 @@ export interface RunningServer {
 }
 
 const STOP_GRACE_MS = 5000;
-/** Longer than proxies keep an idle connection, so that none sends a request just as we close it. */
-const KEEP_ALIVE_MS = 130_000;
 
 export async function startServer({
   settings,
@@ -68,7 +66,7 @@ export async function startServer({
     pushSender: createPushSender(pools.alerts),
   };
 
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, front));
+  const server = createHttpServer(createApp(services, front));
   const closeSockets = settings.duties === "jobs" ? null : await serveSockets(server, services);
   await once(server.listen(settings.port, settings.host), "listening");
   const jobs = [retentionJob, ...senderJobs(), ...features.flatMap((feature) => feature.jobs ?? [])];
