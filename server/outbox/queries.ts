@@ -37,7 +37,10 @@ const nextForItsSubject = sql`
 const notAmong = (heldBack: Sql[]) => sql`
   and (select true from (${join(heldBack, " union all ")}) held (id) where held.id = d.user_id limit 1) is null`;
 
-/** Leases due rows for 8 seconds. If this process dies, they come due again when the lease ends. */
+/**
+ * Leases due rows for 8 seconds. If this process dies, they come due again when the lease ends. The commit does
+ * not wait for the disk: a lease that a database crash loses only makes its row due sooner.
+ */
 export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[]): Promise<Delivery[]> {
   return db.many(sql`
     with claimed as (
@@ -54,7 +57,7 @@ export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[
     select d.id as delivery_id, d.kind, d.channel, d.urgent, d.subject_id, d.attempts, d.user_id,
       extract(epoch from now() - d.created_at) as age_s, u.username, u.leaving,
       a.email, a.email_confirmed_at is not null as email_confirmed, a.language, a.muted_pushes
-    from claimed d,
+    from set_config('synchronous_commit', 'off', true), claimed d,
       -- The limits keep each a lookup by key, also in a plan that was made when there were few members.
       lateral (select * from users where id = d.user_id limit 1) u,
       lateral (select * from accounts where user_id = d.user_id limit 1) a
