@@ -28,12 +28,12 @@ test("Acceptance 10: Locked topic", async ({ open, server }) => {
   expect(await postsOf(member, topic)).toHaveLength(1);
 });
 
-test("a member reports a post; a moderator hides and restores it, and pins and moves its topic", async ({
+test("a member reports a post and its topic; a moderator hides, restores, pins and moves", async ({
   open,
   server,
 }) => {
   const member = await server.register({ username: "deniz" });
-  const topic = await openTopic(member);
+  const topic = await openTopic(await server.register());
   await reply(await server.register({ username: "mert" }), topic, { body: "Grouper for sale." });
   const lastPostMenu = (page) => control(page.getByRole("article").last(), "Post actions").click();
 
@@ -77,6 +77,20 @@ test("a member reports a post; a moderator hides and restores it, and pins and m
   await moderator.getByRole("radio", { name: "Decided" }).click();
   await expect(shown(moderator, "Action taken")).toBeVisible();
   await inspect(moderator, "moderation-decided");
+
+  await control(page, "Topic actions").click();
+  await choose(page, "Report");
+  await page.getByRole("radio", { name: "Spam" }).click();
+  await control(page, "Send report").click();
+  await expect(shown(page, "Thank you")).toBeVisible();
+  await moderator.getByRole("radio", { name: "Open" }).click();
+  await expect(shown(moderator, "The opening post.")).toBeVisible();
+  await control(moderator, "Open the topic").click();
+  await control(moderator, "Topic actions").click();
+  await choose(moderator, "Hide topic");
+  await expect(shown(moderator, "Hide this topic?")).toBeVisible();
+  await choose(moderator, "Hide topic");
+  await expect(shown(moderator, "This topic is hidden")).toBeVisible();
 });
 
 test("a moderator works through the queue: dismiss, hide, suspend and lift", async ({ open, server }) => {
