@@ -12,12 +12,9 @@ import { Linking, Text } from "react-native";
 const mockScreen = (words) => <Text>{words}</Text>;
 const mockStack = () => <Stack />;
 jest.mock("@/shell/components/MemberFrame", () => () => mockStack());
-jest.mock(
-  "@/forum/components/TopicScreen",
-  () =>
-    ({ topicId, linked }) =>
-      mockScreen(`${topicId} at ${linked.post}`),
-);
+jest.mock("@/shell/laterParts", () => ({
+  TopicScreen: ({ topicId, linked }) => mockScreen(`${topicId} at ${linked.post}`),
+}));
 jest.mock("expo-linking", () => ({
   createURL: (path) => `nefes://${path}`,
   getLinkingURL: jest.fn(),
