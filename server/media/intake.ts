@@ -8,7 +8,6 @@ import type { VideoFacts } from "@server/media/video.worker";
 import { runInWorker } from "@server/media/workers";
 import type { Services } from "@server/services";
 import type { Request, Response } from "express";
-import { fileTypeFromFile } from "file-type";
 import { diskStorage } from "multer";
 import { open, rm, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
@@ -21,6 +20,8 @@ const PHOTO_TYPES = ["image/jpeg", "image/png", "image/webp"];
 
 /** By content, whatever the file's name or declared type. */
 async function judge({ path, size }: Received): Promise<MediaKind> {
+  // Loaded at the first upload, so that the server starts sooner.
+  const { fileTypeFromFile } = await import("file-type");
   const { mime = "" } = (await fileTypeFromFile(path).catch(() => undefined)) ?? {};
   const kind = PHOTO_TYPES.includes(mime) ? "photo" : mime.startsWith("video/") ? "video" : null;
   if (!kind) throw new Problem("unsupported_media");
