@@ -19,6 +19,8 @@ const expo = spawn(process.execPath, ["node_modules/expo/bin/cli", "start", "--p
   env: {
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
+    // One bundle, so that no screen waits for Metro after the address is shown.
+    EXPO_NO_METRO_LAZY: "1",
     ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: "1" }),
     ...process.env,
     EXPO_PUBLIC_SERVER_PORT: String(DEV_PORT),
