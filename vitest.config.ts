@@ -13,6 +13,8 @@ export default defineConfig(({ mode }) => ({
   test: {
     include: [mode === "build" ? "test/build/*.check.ts" : "test/**/*.test.ts"],
     exclude: ["test/app/**", "test/browser/**"],
+    // Most tests wait for the database, a lease or another process, so this suits two cores too.
+    maxWorkers: 4,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 20_000 } },
