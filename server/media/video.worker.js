@@ -31,7 +31,11 @@ function readVideo(path) {
  */
 function writingTo(file) {
   const stream = new WritableStream({
-    write: async ({ data, position }) => void (await file.write(data, 0, data.length, position)),
+    async write({ data, position }) {
+      await file.write(data, 0, data.length, position);
+      // Flushed all at once, a video would hold up the commit of an alert on the same disk.
+      await file.datasync();
+    },
   });
   return new StreamTarget(stream, { chunked: true, chunkSize: 2 ** 21 });
 }

@@ -35,9 +35,10 @@ const repeatUnopenedAlerts = sql`
   )
   select queue_urgent_notice('safety.alert', '{push}', array[contact_id], session_id) from repeated`;
 
+/** Its commit does not wait for the disk, since the job would oversleep by as long as that took. */
 const beatAndLookAhead = sql`
   insert into sweep_heartbeat default values on conflict (only_row) do update set swept_at = excluded.swept_at
-  returning 1000 * extract(epoch from least(
+  returning set_config('synchronous_commit', 'off', true), 1000 * extract(epoch from least(
     (select min(due_at) from dive_sessions),
     (select min(repeat_at) from session_contacts where opened_at is null)
   ) - clock_timestamp()) as next_due_ms`;
