@@ -36,7 +36,7 @@ begin atomic
   from search_words(typed) word limit 8;
 end;
 
--- One row for each post that members can read. An opening post also has the words of its topic's title.
+-- One row for each post that members can read. The first of a topic also has the words of its title.
 create table post_search (
   post_id uuid primary key references post_bodies on delete cascade,
   category_id integer not null,
@@ -70,17 +70,50 @@ end $$;
 -- With fastupdate, the list of pending entries would be read once for each period.
 create index on post_search using gin (search_keys(words, category_id, author_id, created_at)) with (fastupdate = off);
 
+-- Whether members can read no earlier post of the topic.
+create function leads_topic(post posts) returns boolean
+language plpgsql stable as $$
+begin
+  perform from posts where topic_id = post.topic_id and position < post.position and visible order by position limit 1;
+  return not found;
+end $$;
+
 create function index_post() returns trigger
 language plpgsql security definer set search_path = public as $$
 begin
   if tg_op = 'UPDATE' then delete from post_search where post_id = new.post_id; end if;
   insert into post_search (post_id, category_id, author_id, created_at, words)
   select p.id, t.category_id, p.author_id, p.created_at,
-    search_vector(concat_ws(' ', case p.position when 0 then t.title end, new.body))
+    search_vector(concat_ws(' ', case when leads_topic(p) then t.title end, new.body))
   from posts p join topics t on t.id = p.topic_id where p.id = new.post_id and not new.hidden;
   return null;
 end $$;
 create trigger index_post after insert or update on post_bodies for each row execute function index_post();
+
+create function index_post_after(topic uuid, after integer) returns void
+language sql
+begin atomic
+  update post_bodies set hidden = false where post_id = (
+    select id from posts where topic_id = topic and position > after and visible order by position limit 1
+  );
+end;
+
+-- The title's words pass to the next post when the first goes, and back when it is restored.
+create function pass_title_on() returns trigger
+language plpgsql security definer set search_path = public as $$
+begin
+  if leads_topic(new) then perform index_post_after(new.topic_id, new.position); end if;
+  return null;
+end $$;
+create trigger pass_title_on after update of hidden, deleted on posts for each row execute function pass_title_on();
+
+create function index_title() returns trigger
+language plpgsql security definer set search_path = public as $$
+begin
+  perform index_post_after(new.id, -1);
+  return null;
+end $$;
+create trigger index_title after update of title on topics for each row execute function index_title();
 
 create function index_moved_topic() returns trigger
 language plpgsql security definer set search_path = public as $$

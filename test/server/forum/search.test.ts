@@ -69,6 +69,25 @@ test("search follows an edit, a move and a deletion", async () => {
   expect(await search(member, { q: "lahos" })).toEqual([]);
 });
 
+test("a title is found once, by the first post that stands under it, until it is erased", async () => {
+  const topic = await openTopic(member, { title: "Mırmır sürüsü" });
+  const [first, second] = [await reply(member, topic), await reply(member, topic)];
+  const [opening] = await postsOf(member, topic);
+  const moderator = await server.register({ role: "moderator" });
+  const found = async () => (await search(member, { q: "mirmir" })).map(({ id }) => id);
+
+  await member.delete(`/posts/${opening.id}`);
+  expect(await found()).toEqual([first.id]);
+  await moderator.patch(`/moderation/posts/${first.id}`, { hidden: true });
+  expect(await found()).toEqual([second.id]);
+  await moderator.patch(`/moderation/posts/${first.id}`, { hidden: false });
+  expect(await found()).toEqual([first.id]);
+  for (const hidden of [true, false]) await moderator.patch(`/moderation/topics/${topic.id}`, { hidden });
+  expect(await found()).toEqual([first.id]);
+  await server.query("update topics set title = null where id = $1", [topic.id]);
+  expect(await found()).toEqual([]);
+});
+
 test("author and dates narrow a search, or make one alone", async () => {
   const author = await server.register({ username: "Işıl_Su" });
   const topic = await openTopic(member, { body: "akıntı" });
