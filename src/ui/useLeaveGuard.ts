@@ -1,14 +1,16 @@
 import { guardTab } from "@/device/browserTab";
 import { askFirst } from "@/ui/dialogs";
+import { useLeave } from "@/ui/useLeave";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-/** Asks before a screen with unsaved text is left. Call the result once it is saved, just before leaving. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+/** Asks before a screen with unsaved text is left. Gives `useLeave`'s way out, which does not ask. */
+export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const leave = useLeave();
   const released = useRef(false);
 
   const askToLeave = () =>
@@ -29,7 +31,8 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   );
   useEffect(() => (unsaved ? guard() : undefined), [unsaved]);
 
-  return () => {
+  return (go) => {
     released.current = true;
+    leave(go);
   };
 }

@@ -1,7 +1,6 @@
 import { useSchemaForm } from "@/hooks/useSchemaForm";
 import { refreshEverything, useStaffWrite } from "@/moderation/hooks/useStaffWrite";
 import type { Question } from "@/ui/dialogs";
-import { goBack } from "@/ui/goBack";
 import { toast } from "@/ui/toast";
 import { useLeaveGuard } from "@/ui/useLeaveGuard";
 import { useFormState, type FieldValues } from "react-hook-form";
@@ -22,14 +21,9 @@ export function useEntryForm<Typed extends FieldValues, Parsed>(
       void refreshEverything();
     },
   });
-  const release = useLeaveGuard(useFormState({ control: form.control }).isDirty);
-
-  function leave(): void {
-    release();
-    goBack();
-  }
+  const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
 
   const remove = (question: Question, send: () => Promise<void>, done: string) =>
-    write({ question: { ...question, tone: "alarm" }, send: () => send().then(leave), done });
+    write({ question: { ...question, tone: "alarm" }, send: () => send().then(() => leave()), done });
   return { ...form, remove };
 }

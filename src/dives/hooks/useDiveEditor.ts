@@ -15,9 +15,12 @@ import { useLeaveGuard } from "@/ui/useLeaveGuard";
 import type { DiveFields } from "@domain/dives/schemas";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+
+/** Long enough for the log to be drawn first. */
+const SYNC_AFTER_MS = 200;
 
 export type EditorStart = { opened?: LoggedDive; prefill?: DivePrefill };
 
@@ -37,26 +40,19 @@ export function useDiveEditor({ opened, prefill = {} }: EditorStart) {
   const form = useSchemaForm({
     schema: typedDiveSchema,
     defaults,
-    async save(fields: DiveFields) {
+    async save(fields: DiveFields): Promise<void> {
       const addedFiles = await Promise.all(added.map((picked) => keepMedia(memberId, picked)));
       await diveLogOf(memberId).save({ fields, opened, addedFiles, removedIds });
-      void requestSync();
+      toast(t("editor.saved"));
+      leave(opened ? goBack : () => router.dismissTo("/dives"));
+      setTimeout(requestSync, SYNC_AFTER_MS);
     },
   });
 
   useDiveDraft(form.form, { start: defaults, isNew: !opened, isPrefilled: Boolean(prefill.date) });
 
   const { isDirty } = useFormState({ control: form.control });
-  const release = useLeaveGuard(isDirty || added.length + removedIds.length > 0);
-  const leave = useEffectEvent(() => {
-    release();
-    if (opened) goBack();
-    else router.dismissTo("/dives");
-    toast(t("editor.saved"));
-  });
-  useEffect(() => {
-    if (form.saved) leave();
-  }, [form.saved]);
+  const leave = useLeaveGuard(isDirty || added.length + removedIds.length > 0);
 
   return { ...form, attachments };
 }

@@ -35,7 +35,7 @@ export function useComposer<Answer>(plan: ComposerPlan<Answer>, { key, restored,
   const [quotedPostId, setQuotedPostId] = useState(start.quotedPostId);
   const [freshId] = useState(randomUUID);
   const [draftFailed, setDraftFailed] = useState(false);
-  const release = useLeaveGuard(draftFailed || attachments.blocked);
+  const leave = useLeaveGuard(draftFailed || attachments.blocked);
   // A restored draft may have been posted with its answer lost. New words must not overwrite that post.
   const idFor = (body: string) => (body.trim() === restored?.body.trim() ? restored.id : freshId);
 
@@ -56,8 +56,7 @@ export function useComposer<Answer>(plan: ComposerPlan<Answer>, { key, restored,
       });
       await writeDraft(key, null).catch(log.warn);
       void refreshAfterWriting();
-      release();
-      plan.onSent(answer);
+      leave(() => plan.onSent(answer));
     },
   });
 

@@ -3,8 +3,8 @@ import { refreshAfterWriting } from "@/forum/refreshAfterWriting";
 import { useMe } from "@/hooks/useMe";
 import { useStaffActions } from "@/moderation/hooks/useStaffActions";
 import { askFirst, offerActions, type MenuAction } from "@/ui/dialogs";
-import { goBack } from "@/ui/goBack";
 import { useAction } from "@/ui/useAction";
+import { useLeave } from "@/ui/useLeave";
 import { forumApi } from "@domain/forum/api";
 import type { Post, Topic } from "@domain/forum/records";
 import { FORUM_PAGE_SIZE } from "@domain/forum/schemas";
@@ -47,10 +47,11 @@ export function usePostMenu(post: Post, topic: Topic): () => void {
   const links = useLinks();
   const report = useReportAction();
   const staff = useStaffActions();
+  const leave = useLeave();
   const deleting = useAction(forumApi.deletePost, {
     done: t("post.deleteDone"),
     onDone() {
-      if (post.position === 0 && topic.replyCount === 0) goBack();
+      if (post.position === 0 && topic.replyCount === 0) leave();
       void refreshAfterWriting();
     },
   });

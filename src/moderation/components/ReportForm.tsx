@@ -7,7 +7,6 @@ import Body from "@/ui/Body";
 import Button from "@/ui/Button";
 import Failure from "@/ui/Failure";
 import Footer from "@/ui/Footer";
-import { goBack } from "@/ui/goBack";
 import Text from "@/ui/Text";
 import TextField from "@/ui/TextField";
 import { toast } from "@/ui/toast";
@@ -26,12 +25,11 @@ export default function ReportForm({ targetType, targetId }: ReportTarget) {
     async save(body): Promise<void> {
       await call(moderationApi.report, { body });
       toast(t("report.sent"));
-      release();
-      goBack();
+      leave();
     },
   });
   const { value: reason, onChange } = useController({ control, name: "reason" }).field;
-  const release = useLeaveGuard(Boolean(useWatch({ control, name: "note" })));
+  const leave = useLeaveGuard(Boolean(useWatch({ control, name: "note" })));
 
   return (
     <>

@@ -11,7 +11,6 @@ import Chips from "@/ui/Chips";
 import Failure from "@/ui/Failure";
 import Field from "@/ui/Field";
 import Footer from "@/ui/Footer";
-import { goBack } from "@/ui/goBack";
 import Loaded from "@/ui/Loaded";
 import TextField from "@/ui/TextField";
 import { toast } from "@/ui/toast";
@@ -36,12 +35,11 @@ export default function SuspendForm({ userId, reportId, reason: reported }: Susp
       await call(moderationApi.suspend, { params: { userId }, body });
       void refreshEverything();
       toast(t("did.member.suspend"));
-      release();
-      goBack();
+      leave();
     },
   });
   const { days, reason, note, hide = false } = useWatch({ control });
-  const release = useLeaveGuard(Boolean(note));
+  const leave = useLeaveGuard(Boolean(note));
 
   return (
     <Loaded query={query}>

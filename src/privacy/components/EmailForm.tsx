@@ -6,9 +6,9 @@ import Point from "@/privacy/components/Point";
 import Body from "@/ui/Body";
 import Button from "@/ui/Button";
 import Failure from "@/ui/Failure";
-import { goBack } from "@/ui/goBack";
 import TextField from "@/ui/TextField";
 import { toast } from "@/ui/toast";
+import { useLeave } from "@/ui/useLeave";
 import { accountApi } from "@domain/account/api";
 import { privacyApi } from "@domain/privacy/api";
 import { emailChange } from "@domain/privacy/schemas";
@@ -17,6 +17,7 @@ import { useTranslation } from "react-i18next";
 export default function EmailForm() {
   const { t } = useTranslation(["privacy", "account"]);
   const me = useMe();
+  const leave = useLeave();
   const { control, submit, busy, failure } = useSchemaForm({
     schema: emailChange,
     defaults: { email: "", password: "" },
@@ -25,7 +26,7 @@ export default function EmailForm() {
       await call(privacyApi.changeEmail, { body });
       void refresh(accountApi.me);
       toast(t("email.done"));
-      goBack();
+      leave();
     },
   });
 

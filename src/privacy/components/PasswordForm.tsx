@@ -4,15 +4,16 @@ import Point from "@/privacy/components/Point";
 import Body from "@/ui/Body";
 import Button from "@/ui/Button";
 import Failure from "@/ui/Failure";
-import { goBack } from "@/ui/goBack";
 import TextField from "@/ui/TextField";
 import { toast } from "@/ui/toast";
+import { useLeave } from "@/ui/useLeave";
 import { privacyApi } from "@domain/privacy/api";
 import { passwordChange } from "@domain/privacy/schemas";
 import { useTranslation } from "react-i18next";
 
 export default function PasswordForm() {
   const { t } = useTranslation(["privacy", "account"]);
+  const leave = useLeave();
   const { control, submit, busy, failure } = useSchemaForm({
     schema: passwordChange,
     defaults: { password: "", newPassword: "" },
@@ -20,7 +21,7 @@ export default function PasswordForm() {
     async save(body) {
       await call(privacyApi.changePassword, { body });
       toast(t("password.done"));
-      goBack();
+      leave();
     },
   });
 

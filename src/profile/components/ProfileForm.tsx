@@ -9,7 +9,6 @@ import Button from "@/ui/Button";
 import CheckRow from "@/ui/CheckRow";
 import Failure from "@/ui/Failure";
 import Footer from "@/ui/Footer";
-import { goBack } from "@/ui/goBack";
 import Loaded from "@/ui/Loaded";
 import SelectField from "@/ui/SelectField";
 import TextField from "@/ui/TextField";
@@ -36,11 +35,10 @@ function ProfileFields({ me }: { me: Me }) {
       await call(accountApi.changeMe, { body: { ...values, bio: suspended ? undefined : values.bio } });
       await refresh(accountApi.me);
       toast(t("ui:saved"));
-      allowLeaving();
-      goBack();
+      leave();
     },
   });
-  const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
+  const leave = useLeaveGuard(useFormState({ control }).isDirty);
   const bloodType = useController({ control, name: "bloodType" }).field;
   const consent = useController({ control, name: "healthConsent" });
   const bloodTypes = [

@@ -6,7 +6,6 @@ import Button from "@/ui/Button";
 import Callout from "@/ui/Callout";
 import Failure from "@/ui/Failure";
 import Footer from "@/ui/Footer";
-import { goBack } from "@/ui/goBack";
 import Loaded from "@/ui/Loaded";
 import TextField from "@/ui/TextField";
 import { toast } from "@/ui/toast";
@@ -21,15 +20,13 @@ function RescueFields({ saved }: { saved: RescueDetails }) {
   const { control, submit, busy, failure } = useSchemaForm({
     schema: rescueDetails,
     defaults: saved,
-    save: (body): Promise<void> => call(safetyApi.saveRescueDetails, { body }).then(leave),
+    async save(body): Promise<void> {
+      await call(safetyApi.saveRescueDetails, { body });
+      toast(t("ui:saved"));
+      leave();
+    },
   });
-  const release = useLeaveGuard(useFormState({ control }).isDirty);
-
-  function leave(): void {
-    toast(t("ui:saved"));
-    release();
-    goBack();
-  }
+  const leave = useLeaveGuard(useFormState({ control }).isDirty);
 
   return (
     <>

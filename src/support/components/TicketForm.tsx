@@ -26,11 +26,10 @@ export default function TicketForm() {
       await call(supportApi.write, { body: { ...ticket, id } });
       void refresh(supportApi.mine);
       toast(t("sent"));
-      release();
-      router.dismissTo("/support");
+      leave(() => router.dismissTo("/support"));
     },
   });
-  const release = useLeaveGuard(useFormState({ control }).isDirty);
+  const leave = useLeaveGuard(useFormState({ control }).isDirty);
 
   return (
     <>

@@ -8,13 +8,12 @@ import { router, Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { DeviceEventEmitter, Platform } from "react-native";
 
+const waitingSaves = [];
+const answerSave = () => act(async () => waitingSaves.pop()());
+
 function Editor() {
-  const allowLeaving = useLeaveGuard(true);
-  const save = () => {
-    allowLeaving();
-    router.back();
-  };
-  return <Button label="Save" onPress={save} />;
+  const leave = useLeaveGuard(true);
+  return <Button label="Save" onPress={() => waitingSaves.push(leave)} />;
 }
 
 const goBack = () =>
@@ -27,7 +26,8 @@ async function answer(label) {
 
 let app;
 beforeEach(() => {
-  app = renderRouter({ _layout: () => <Stack />, index: () => null, editor: Editor }, { wrapper: Providers });
+  const routes = { _layout: () => <Stack />, index: () => null, editor: Editor, alert: () => null };
+  app = renderRouter(routes, { wrapper: Providers });
   act(() => router.push("/editor"));
 });
 
@@ -41,6 +41,16 @@ test("going back from unsaved text asks first, also by Android's back button", a
 });
 
 test("after a save it leaves without asking", async () => {
-  await act(async () => fireEvent.press(screen.getByText("Save")));
+  fireEvent.press(screen.getByText("Save"));
+  await answerSave();
+  expect(app.getPathname()).toBe("/");
+});
+
+test("a slow save does not close the alert that has opened over its form", async () => {
+  fireEvent.press(screen.getByText("Save"));
+  act(() => router.push("/alert"));
+  await answerSave();
+  expect(app.getPathname()).toBe("/alert");
+  await goBack();
   expect(app.getPathname()).toBe("/");
 });
