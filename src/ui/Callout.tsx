@@ -1,5 +1,6 @@
 import Icon from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
+import { useRevealedBy } from "@/ui/reveal";
 import Text from "@/ui/Text";
 import { useColors, type Tone } from "@/ui/theme";
 import type { ReactNode } from "react";
@@ -12,6 +13,8 @@ type Props = {
   icon?: IconName;
   /** A screen reader reads it out when it appears. */
   announce?: boolean;
+  /** It is scrolled into sight when it appears. */
+  reveal?: boolean;
   /** Buttons under the text. */
   children?: ReactNode;
 };
@@ -24,10 +27,12 @@ const ICON_BY_TONE = {
   alarm: "error",
 } as const;
 
-export default function Callout({ text, title, tone = "action", icon, announce, children }: Props) {
+export default function Callout({ text, title, tone = "action", icon, announce, reveal, children }: Props) {
   const colors = useColors();
+  const callout = useRevealedBy(reveal ? text : undefined);
   return (
     <View
+      ref={callout}
       role={announce ? "alert" : undefined}
       aria-live={announce ? "assertive" : undefined}
       style={[styles.callout, { backgroundColor: colors[`${tone}Tint`] }]}

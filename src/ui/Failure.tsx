@@ -10,7 +10,7 @@ export default function Failure({ error, onRetry }: { error: unknown; onRetry?: 
   const errorText = useErrorText();
   if (!error) return null;
   return (
-    <Callout tone="caution" text={errorText.ofFailure(error)} announce>
+    <Callout tone="caution" text={errorText.ofFailure(error)} announce reveal>
       {onRetry && !wasRefused(error) && (
         <Button label={t("retry")} icon="retry" size="small" tone="caution" onPress={onRetry} />
       )}

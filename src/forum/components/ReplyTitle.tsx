@@ -1,4 +1,5 @@
 import { useApi } from "@/hooks/useApi";
+import TabTitle from "@/ui/TabTitle";
 import Text from "@/ui/Text";
 import { forumApi } from "@domain/forum/api";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ export default function ReplyTitle({ topicId }: { topicId: string }) {
   const title = useApi(forumApi.topic, { params: { id: topicId } }, { gcTime: 0 }).data?.title;
   return (
     <>
+      <TabTitle screen={t("reply")} />
       <Text role="heading" variant="heading">
         {t("reply")}
       </Text>

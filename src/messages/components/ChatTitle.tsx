@@ -3,6 +3,7 @@ import { useChatWords } from "@/messages/hooks/useChatWords";
 import { useOnlineFriends } from "@/messages/hooks/useOnlineFriends";
 import { usePartnerTyping } from "@/messages/hooks/useTyping";
 import Avatar from "@/ui/Avatar";
+import TabTitle from "@/ui/TabTitle";
 import Text from "@/ui/Text";
 import { PRESSED, TAP_SIZE, themedSheet } from "@/ui/theme";
 import type { Conversation } from "@domain/messages/api";
@@ -30,6 +31,7 @@ export default function ChatTitle({ conversation }: { conversation: Conversation
 
   const content = (
     <>
+      <TabTitle screen={words.nameOf(conversation)} />
       {system ? <ChatAvatar member={null} system size={40} /> : <Avatar member={partner} />}
       <View style={styles.words}>
         <Text role="heading" variant="heading" numberOfLines={1}>
