@@ -17,9 +17,11 @@ export const NO_FILTER: DiveFilter = { place: "", days: null };
 
 export function filterDives(dives: LoggedDive[], { place, days }: DiveFilter): LoggedDive[] {
   const wanted = fold(place.trim());
+  const places = new Set(dives.map(({ fields }) => fields.locationName));
+  const wantedPlaces = new Set([...places].filter((name) => fold(name).includes(wanted)));
   return dives.filter(({ fields: { date, locationName } }) => {
     if (days && (siteDay(date) < days.from || siteDay(date) > days.until)) return false;
-    return wanted === "" || fold(locationName).includes(wanted);
+    return wantedPlaces.has(locationName);
   });
 }
 

@@ -11,7 +11,10 @@ export type Place = Pick<DiveFields, "locationName" | "lat" | "lng">;
 export function earlierPlaces(dives: LoggedDive[], typed: string): Place[] {
   const wanted = fold(typed.trim());
   const places = new Map<string, Place>();
+  const spellings = new Set<string>();
   for (const { fields } of dives) {
+    if (spellings.has(fields.locationName)) continue;
+    spellings.add(fields.locationName);
     const name = fold(fields.locationName);
     if (name !== "" && name.includes(wanted) && !places.has(name)) places.set(name, fields);
     if (places.size === OFFERED) break;

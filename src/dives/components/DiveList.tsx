@@ -12,9 +12,11 @@ import Body from "@/ui/Body";
 import EmptyState from "@/ui/EmptyState";
 import { GUTTER } from "@/ui/theme";
 import { usePullToRefresh } from "@/ui/usePullToRefresh";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
+
+const SCREENFUL = 9;
 
 const keyOfLine = (line: LogLine) => ("month" in line ? line.month : line.fields.id);
 const drawLine = ({ item }: { item: LogLine }) =>
@@ -25,6 +27,9 @@ export default function DiveList({ dives }: { dives: LoggedDive[] }) {
   const refreshControl = usePullToRefresh(requestSync);
   const [filter, setFilter] = useState(NO_FILTER);
   const matching = filterDives(dives, filter);
+  const lines = withMonths(matching);
+  // FlatList would draw every line of its window anew before it showed the first.
+  const filterIsNew = useDeferredValue(filter) !== filter;
 
   if (dives.length === 0) {
     return (
@@ -39,7 +44,7 @@ export default function DiveList({ dives }: { dives: LoggedDive[] }) {
     <View style={styles.screen}>
       <FlatList
         tabIndex={0}
-        data={withMonths(matching)}
+        data={filterIsNew ? lines.slice(0, SCREENFUL) : lines}
         keyExtractor={keyOfLine}
         renderItem={drawLine}
         ListHeaderComponent={
@@ -56,9 +61,9 @@ export default function DiveList({ dives }: { dives: LoggedDive[] }) {
             action={{ label: t("filter.clear"), onPress: () => setFilter(NO_FILTER) }}
           />
         }
-        initialNumToRender={10}
+        initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={4}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

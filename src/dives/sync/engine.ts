@@ -67,7 +67,11 @@ export function createDiveLog(parts: DiveLogParts) {
   const shelf = new DiveShelf(parts.storage, parts.keyPrefix, parts.room, (before, after) => {
     const stillWaiting = filesOf(after).map(({ id }) => id);
     for (const file of filesOf(before)) if (!stillWaiting.includes(file.id)) parts.forgetFile(file);
-    state.dives = ref([...shelf.dives.values()].filter(isShown).sort(newestFirst));
+    // Starting from the last order leaves the sort almost nothing to do.
+    const unchanged = (state.dives ?? []).filter((dive) => shelf.dives.get(dive.fields.id) === dive);
+    state.dives = ref(
+      [...new Set([...unchanged, ...shelf.dives.values()])].filter(isShown).sort(newestFirst),
+    );
     state.unsyncedCount = unsynced().length;
     state.isFull = shelf.isFull;
   });

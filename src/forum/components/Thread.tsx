@@ -26,6 +26,7 @@ type Props = {
 };
 
 const TITLE_HEIGHT = 56;
+const SCREENFUL = 6;
 
 /** The post at a position may be deleted. Then it is the next one, or the last. */
 function indexOf({ post, position }: Opening, posts: Post[]): number {
@@ -73,7 +74,7 @@ export default function Thread({ topic, posts, query, opening, onTitleGone }: Pr
       renderItem={({ item, index }) => (
         <ThreadPost post={item} topic={topic} spotlit={index === targetIndex} onJump={jumpTo} />
       )}
-      initialNumToRender={FORUM_PAGE_SIZE}
+      initialNumToRender={Math.min(FORUM_PAGE_SIZE, Math.max(targetIndex, 0) + SCREENFUL)}
       onViewableItemsChanged={noteSeen}
       onEndReached={query.isError ? undefined : showLater}
       onScroll={({ nativeEvent }) => onTitleGone(nativeEvent.contentOffset.y > TITLE_HEIGHT)}
