@@ -64,18 +64,26 @@ export function readDate(written: string, timeZone: string): string | null {
   );
 }
 
+const LEADING_PAIR = /^(\d\d?)[/-](\d\d?)[/-]/;
+
 function leadingPair(written: string): [number, number] {
-  const [, first, second] = /^(\d\d?)[/-](\d\d?)[/-]/.exec(written) ?? [];
+  const [, first, second] = LEADING_PAIR.exec(written) ?? [];
   return [Number(first), Number(second)];
 }
 
-/**
- * An American spreadsheet writes 4 July as 7/4/2026. Such dates are read day first only if the file is Turkish
- * or another of its dates proves that order, and none proves the opposite.
- */
-export function isDayFirst(dates: string[], isTurkish: boolean): boolean {
+export type DateOrder = "dayFirst" | "monthFirst" | "unknown";
+
+/** An American spreadsheet writes 4 July as 7/4/2026. A Turkish header or a day past the 12th shows the order. */
+export function dateOrderOf(dates: string[], isTurkish: boolean): DateOrder {
   const pairs = dates.map(leadingPair);
-  return (isTurkish || pairs.some(([first]) => first > 12)) && !pairs.some(([, second]) => second > 12);
+  const dayFirst = isTurkish || pairs.some(([first]) => first > 12);
+  const monthFirst = pairs.some(([, second]) => second > 12);
+  if (dayFirst === monthFirst) return "unknown";
+  return dayFirst ? "dayFirst" : "monthFirst";
+}
+
+export function withDayFirst(date: string, order: DateOrder): string {
+  return order === "monthFirst" ? date.replace(LEADING_PAIR, "$2/$1/") : date;
 }
 
 export function readsTwoWays(date: string): boolean {

@@ -2,7 +2,7 @@ import type { Catch, DiveFields } from "@domain/dives/schemas";
 import { fold } from "@domain/fold";
 import { IMPORT_LIMITS, type ImportProblem } from "@domain/logbook/api";
 import { DIVE_COLUMNS, namesIn } from "@server/logbook/csv/columns";
-import { isDayFirst, readsTwoWays } from "@server/logbook/csv/dates";
+import { dateOrderOf, readsTwoWays } from "@server/logbook/csv/dates";
 import { rowProblem } from "@server/logbook/csv/problems";
 import { readCatchCells, readDiveCells, type Reading } from "@server/logbook/csv/row";
 import { cellOf, type Table, type TableRow } from "@server/logbook/csv/table";
@@ -41,17 +41,17 @@ function continuesDive(table: Table, row: TableRow, above: TableRow): boolean {
 
 function diveReader(table: Table, timeZone: string): (row: TableRow) => Reading<DiveFields> {
   const dates = table.rows.map((row) => cellOf(table, row, "date"));
-  const isOrderKnown = isDayFirst(dates, fold(table.columns.date?.title ?? "").includes("tarih"));
+  const order = dateOrderOf(dates, fold(table.columns.date?.title ?? "").includes("tarih"));
   const byValues = new Map<string, DiveFields>();
   let previous: { written: string; value: DiveFields } | undefined;
 
   return (row) => {
     const written = JSON.stringify(DIVE_NAMES.map((name) => cellOf(table, row, name)));
     if (written === previous?.written) return { value: previous.value, problems: [] };
-    if (!isOrderKnown && readsTwoWays(cellOf(table, row, "date"))) {
+    if (order === "unknown" && readsTwoWays(cellOf(table, row, "date"))) {
       return { problems: [rowProblem(table, row, "ambiguous_date", "date")] };
     }
-    const { value, problems } = readDiveCells(table, row, timeZone);
+    const { value, problems } = readDiveCells(table, row, order, timeZone);
     if (!value) return { problems };
 
     const key = JSON.stringify({ ...value, id: cellOf(table, row, "entry") });

@@ -2,7 +2,7 @@ import { catchFields, diveFields, type Catch, type DiveFields } from "@domain/di
 import type { ImportProblem } from "@domain/logbook/api";
 import { fieldErrorsOf, instant, type z } from "@domain/schema";
 import { CATCH_COLUMNS, COLUMNS, DIVE_COLUMNS, namesIn, type ColumnName } from "@server/logbook/csv/columns";
-import { readDate } from "@server/logbook/csv/dates";
+import { readDate, withDayFirst, type DateOrder } from "@server/logbook/csv/dates";
 import { unguardText } from "@server/logbook/csv/formulas";
 import { rowProblem } from "@server/logbook/csv/problems";
 import { cellOf, type Table, type TableRow } from "@server/logbook/csv/table";
@@ -45,8 +45,13 @@ function check<Value>(table: Table, row: TableRow, schema: z.ZodType<Value>, val
   return { value: data, problems };
 }
 
-export function readDiveCells(table: Table, row: TableRow, timeZone: string): Reading<DiveFields> {
-  const day = cellOf(table, row, "date");
+export function readDiveCells(
+  table: Table,
+  row: TableRow,
+  order: DateOrder,
+  timeZone: string,
+): Reading<DiveFields> {
+  const day = withDayFirst(cellOf(table, row, "date"), order);
   const time = cellOf(table, row, "time").replace(NOT_KNOWN, "").replace(FROM_UNTIL, "$<from>");
   // A spreadsheet program may add midnight to a date whose time has a column of its own.
   const written = [time ? day.replace(/ 0?0:00(:00)?$/, "") : day, time, cellOf(table, row, "offset")].join(

@@ -83,6 +83,16 @@ test.each([
   expect((await read(sheet(cells))).dives).toMatchObject([{ date }]);
 });
 
+test.each([
+  [["18/7/2025"], ["2025-04-07", "2025-07-18"]],
+  [["7/18/2025 6:30 AM"], ["2025-07-04", "2025-07-18"]],
+  [["18/7/2025", "7/19/2025"], ["2025-07-18"]],
+])("7/4/2025 beside %o gives the days %o", async (others, days) => {
+  const { dives, problems } = await read(sheet(...["7/4/2025", ...others].map((date) => ({ date }))));
+  expect(dives.map(({ date }) => date.slice(0, 10))).toEqual(days);
+  expect(problems).toHaveLength(1 + others.length - days.length);
+});
+
 test("a time with no offset is in the member's zone", async () => {
   expect((await read(sheet({}), "America/St_Johns")).dives[0].date).toBe("2025-07-04T00:00:00-02:30");
 });
@@ -117,7 +127,6 @@ test.each([
 
 test.each([
   [{ date: "04/07/2025" }, "date", "ambiguous_date"],
-  [{ date: "7/18/2025" }, "date", "ambiguous_date"],
   [{ date: "31.02.2025" }, "date", "not_a_date"],
   [{ date: "45842" }, "date", "not_a_date"],
   [{ date: "2125-01-01" }, "date", "in_future"],
