@@ -43,9 +43,9 @@ function CategoryForm({ category }: { category?: Category }) {
       }
     >
       <TextField control={control} name="nameTr" label={t("nameTr")} />
-      <TextField control={control} name="descriptionTr" label={t("categories.descriptionTr")} />
+      <TextField control={control} name="descriptionTr" label={t("categories.descriptionTr")} multiline />
       <TextField control={control} name="name" label={t("nameEn")} />
-      <TextField control={control} name="description" label={t("categories.descriptionEn")} />
+      <TextField control={control} name="description" label={t("categories.descriptionEn")} multiline />
       <CategoryIconPicker value={value} onChange={onChange} />
       {category?.topicCount ? <Callout tone="muted" text={t("errors.category_in_use")} /> : null}
     </EntryFrame>

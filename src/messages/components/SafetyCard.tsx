@@ -13,7 +13,7 @@ const LOOKS = {
   cleared: { tone: "muted", icon: "history" },
   allClear: { tone: "safe", icon: "checkCircle" },
   test: { tone: "action", icon: "bell" },
-  info: { tone: "action", icon: "lifebuoy" },
+  info: { tone: "action", icon: "info" },
 } as const;
 
 type Props = { card: SystemCard; message: Message; cleared: boolean };
