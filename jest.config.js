@@ -19,4 +19,4 @@ function project(platform) {
   };
 }
 
-export default { projects: [project("ios"), project("android")], testTimeout: 60_000 };
+export default { projects: [project("ios"), project("android")], testTimeout: 60_000, maxWorkers: "100%" };

@@ -31,7 +31,7 @@ export default function ChatTitle({ conversation }: { conversation: Conversation
 
   const content = (
     <>
-      <TabTitle screen={words.nameOf(conversation)} />
+      <TabTitle screen={system ? t("system.about") : words.nameOf(conversation)} />
       {system ? <ChatAvatar member={null} system size={40} /> : <Avatar member={partner} />}
       <View style={styles.words}>
         <Text role="heading" variant="heading" numberOfLines={1}>

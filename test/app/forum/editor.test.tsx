@@ -11,7 +11,10 @@ import { ScrollView } from "react-native";
 import { EnrichedMarkdownTextInput } from "react-native-enriched-markdown";
 
 jest.mock("react-native-enriched-markdown", () => jest.requireActual("react-native-enriched-markdown/jest"));
-jest.mock("expo-router", () => ({ router: { dismissTo: jest.fn() }, useNavigation: () => ({}) }));
+jest.mock("expo-router", () => ({
+  router: { dismissTo: jest.fn() },
+  useNavigation: () => ({ isFocused: () => true }),
+}));
 jest.mock("expo-router/react-navigation", () => ({ usePreventRemove: () => undefined }));
 jest.mock("react-native-compressor", () => ({}));
 
