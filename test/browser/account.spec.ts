@@ -49,7 +49,11 @@ test("Acceptance 1: Registration into an empty app", async ({ open, server }) =>
     await expect(page.getByRole("alert").filter({ hasText: "code" })).toBeInViewport({ ratio: 1 });
     await field(page, "Invite code (optional)").clear();
 
-    await page.route("**/auth/register", (route) => route.fulfill({ status: 500 }), { times: 1 });
+    await page.route(
+      "**/auth/register",
+      (route) => route.fulfill({ status: 500, json: { error: { code: "internal" } } }),
+      { times: 1 },
+    );
     await field(page, "Username").scrollIntoViewIfNeeded();
     await control(page, "Create account").dispatchEvent("click");
     await expect(shown(page, "The server had a problem")).toBeInViewport({ ratio: 1 });
