@@ -64,13 +64,23 @@ export function claimDeliveries(db: Db, lane: Lane, most: number, heldBack: Sql[
     order by d.user_id, d.seq`);
 }
 
-/** A try that has lost its lease may still report that it got through, and nothing else. */
-export async function recordResults(db: Db, results: readonly DeliveryResult[]): Promise<void> {
-  await db.run(sql`
+/** A try that has lost its lease may still report that it got through, and nothing else. Gives the ids written. */
+async function writeResults(db: Db, results: readonly DeliveryResult[], ifLocked: Sql): Promise<Set<string>> {
+  const written = await db.many<{ id: string }>(sql`
     update deliveries d
     set state = result.state, done_at = case when result.state <> 'waiting' then now() end,
       due_at = now() + make_interval(secs => coalesce(result."pauseS", 0))
     from json_to_recordset(${JSON.stringify(results)}) as result (id uuid, attempts integer, state text, "pauseS" float8)
-    where d.id = any(${results.map(({ id }) => id)}) and d.id = result.id and d.state <> 'sent'
-      and (d.attempts = result.attempts or result.state = 'sent')`);
+    where d.id = any(array(
+        select id from deliveries where id = any(${results.map(({ id }) => id)}) for no key update ${ifLocked}
+      ))
+      and d.id = result.id and d.state <> 'sent' and (d.attempts = result.attempts or result.state = 'sent')
+    returning d.id`);
+  return new Set(written.map(({ id }) => id));
+}
+
+/** A locked row is waited for alone. Holding the others meanwhile could deadlock with an erasure. */
+export async function recordResults(db: Db, results: readonly DeliveryResult[]): Promise<void> {
+  const written = await writeResults(db, results, sql`skip locked`);
+  for (const result of results) if (!written.has(result.id)) await writeResults(db, [result], empty);
 }

@@ -53,6 +53,20 @@ test("a send that hangs holds up neither its own batch nor the next", async () =
   release();
 });
 
+test("a row that an erasure has locked holds up no other result, and is not sent again", async () => {
+  const { diver, contacts } = await diverWithContacts(server, 2);
+  const [locked, other] = contacts;
+  const release = hangSends(server.pushSender, (_userId, _title, _body, { kind }) => kind === "safety.test");
+  await diver.post("/test-alerts");
+  await expect.poll(() => testRow(locked, "push")).toMatchObject({ attempts: 1 });
+  await server.services.pools.owner.transaction(async (_db, client) => {
+    await client.query("select from deliveries where user_id = $1 for update", [locked.id]);
+    release();
+    await expect.poll(() => testRow(other, "push")).toEqual({ state: "sent", attempts: 1 });
+  });
+  await expect.poll(() => testRow(locked, "push")).toEqual({ state: "sent", attempts: 1 });
+});
+
 test("a mail server that is slower than the timeout is not sent the mail for ever", async () => {
   const { diver, contact } = await diverWithContacts(server);
   let tries = 0;
